@@ -1,0 +1,49 @@
+import type { Database } from '../db/database.js';
+import { prepareStatement } from '../db/preparedStatements.js';
+import type { Engine, Tank } from '../equipment/schemas.js';
+import type { Measurement, Sensor } from '../readings/types.js';
+
+export type SensorState = Sensor & { newest: (Measurement & { timestampMs: number }) | null };
+
+/** A vessel as it was before the request. Removed tanks and engines are omitted. */
+export type VesselState = {
+  id: string;
+  tanks: Tank[];
+  engines: Engine[];
+  sensors: SensorState[];
+};
+
+const selectVesselState = prepareStatement<VesselState>(
+  'select_vessel_state',
+  `WITH tank AS (
+    SELECT id, name, capacity_m3, low_pct FROM tanks WHERE vessel_id = $1 AND removed_at IS NULL
+  ), engine AS (
+    SELECT id, name, rated_kw, max_flow_lph, max_temp_c, service_interval_h, hours_at_last_service
+    FROM engines WHERE vessel_id = $1 AND removed_at IS NULL
+  ), sensor AS (
+    SELECT sensor_id AS id, kind, ref_id,
+      CASE WHEN ts IS NOT NULL THEN json_build_object(
+        'timestampMs', round(date_part('epoch', ts) * 1000),
+        'value', value, 'lat', lat, 'lon', lon, 'sog_kn', sog_kn, 'cog_deg', cog_deg
+      ) END AS newest
+    FROM latest_readings
+    WHERE vessel_id = $1
+      AND (ref_id IS NULL OR ref_id IN (SELECT id FROM tank UNION ALL SELECT id FROM engine))
+  )
+  SELECT id,
+    (SELECT coalesce(json_agg(tank), '[]') FROM tank) AS tanks,
+    (SELECT coalesce(json_agg(engine), '[]') FROM engine) AS engines,
+    (SELECT json_agg(sensor) FROM sensor) AS sensors
+  FROM vessels WHERE id = $1`,
+);
+
+/** `transaction` must already hold the vessel's lock. */
+export async function loadVesselState(
+  transaction: Database,
+  vesselId: string,
+): Promise<VesselState> {
+  const [state] = await selectVesselState(transaction, [vesselId]);
+  if (!state)
+    throw new Error(`Vessel ${vesselId} does not exist; lock it before loading its state`);
+  return state;
+}

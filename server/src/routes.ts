@@ -1,0 +1,19 @@
+import { accountRoutes } from './account/routes.js';
+import { authRoutes } from './auth/routes.js';
+import { equipmentRoutes } from './equipment/routes.js';
+import { fleetRoutes } from './fleet/routes.js';
+import { healthRoutes } from './health/routes.js';
+import type { Route } from './http/route.js';
+import { ingestRoutes } from './ingest/routes.js';
+import { vesselRoutes } from './vessels/routes.js';
+
+/** Express matches in order, so the most frequent requests come first. */
+export const routes: Route[] = [
+  ...ingestRoutes,
+  ...fleetRoutes,
+  ...healthRoutes,
+  ...authRoutes,
+  ...accountRoutes,
+  ...vesselRoutes,
+  ...equipmentRoutes,
+];
