@@ -18,6 +18,8 @@ CREATE TABLE vessels (
   last_seen timestamptz,
   -- Arrival time of the last post whose readings were all too old for the online status.
   last_backlog_post timestamptz,
+  -- Latest start or end of a bunker session. Ingestion skips the revision check for later readings.
+  last_bunker_action_at timestamptz,
   created_at timestamptz NOT NULL DEFAULT clock_timestamp()
 );
 CREATE INDEX ON vessels (company_id);

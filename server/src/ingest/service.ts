@@ -1,3 +1,5 @@
+import { reviseBunkerSessions } from '../bunkering/revision.js';
+import { markRollupsDirty } from '../consumption/dirtyRanges.js';
 import type { Context } from '../dependencies.js';
 import { createFieldError, type ProblemError } from '../http/problems.js';
 import { findDeviceError } from './deviceError.js';
@@ -35,6 +37,8 @@ export function ingestRecords(
     );
     const error = findDeviceError(vessel, validated.rejectedRecords, skippedReadings, now);
     await savePost(transaction, { device, readings: reconciled.readingsToWrite, error, now });
+    await markRollupsDirty(transaction, vessel.id, reconciled.readingsToWrite);
+    await reviseBunkerSessions(transaction, vessel, reconciled.readingsToWrite, now);
 
     return {
       stored_count: reconciled.storedCount,

@@ -8,6 +8,8 @@ export type SensorState = Sensor & { newest: (Measurement & { timestampMs: numbe
 /** A vessel as it was before the request. Removed tanks and engines are omitted. */
 export type VesselState = {
   id: string;
+  /** No reading after this time can revise a bunker session. */
+  lastBunkerActionMs: number | null;
   tanks: Tank[];
   engines: Engine[];
   sensors: SensorState[];
@@ -30,7 +32,7 @@ const selectVesselState = prepareStatement<VesselState>(
     WHERE vessel_id = $1
       AND (ref_id IS NULL OR ref_id IN (SELECT id FROM tank UNION ALL SELECT id FROM engine))
   )
-  SELECT id,
+  SELECT id, round(date_part('epoch', last_bunker_action_at) * 1000) AS "lastBunkerActionMs",
     (SELECT coalesce(json_agg(tank), '[]') FROM tank) AS tanks,
     (SELECT coalesce(json_agg(engine), '[]') FROM engine) AS engines,
     (SELECT json_agg(sensor) FROM sensor) AS sensors
