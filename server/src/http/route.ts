@@ -59,23 +59,15 @@ export function defineRoute<RouteAccess extends Access, Params, Query, Body, Res
 
   function createHandler(dependencies: Dependencies): RequestHandler {
     return async (request, response) => {
-      const baseContext = createContext(dependencies);
-      const credentials: Credentials[RouteAccess] = await authorizeRequest(
-        contract.access,
-        request,
-        baseContext,
-      );
-      const context: AuthorizedContext<RouteAccess> = {
-        ...baseContext,
-        ...credentials,
-        clientAddress: request.ip ?? 'unknown',
-      };
+      const clientContext = { ...createContext(dependencies), clientAddress: request.ip ?? '' };
+      const credentials = await authorizeRequest(contract.access, request, clientContext);
+      const context = Object.assign(clientContext, credentials);
 
       const params = parseInput(contract.params, request.params, createMalformedIdError);
       const query = parseInput(contract.query, request.query, createValidationError);
       const body = await parseBody(request, response, context);
 
-      const result = await handle({ ...context, params, query, body });
+      const result = await handle(Object.assign(context, { params, query, body }));
       contract.response.send(response.status(contract.response.status), result);
     };
   }
