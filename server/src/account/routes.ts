@@ -1,7 +1,16 @@
-import { defineJsonResponse } from '../http/responses.js';
+import { defineJsonResponse, emptyResponse } from '../http/responses.js';
 import { defineRoute, type Route } from '../http/route.js';
-import { accountSchema } from './schemas.js';
-import { getAccount } from './service.js';
+import { companyRoutes } from './companyRoutes.js';
+import { deleteAccount } from './deletion.js';
+import { passwordRoutes } from './passwordRoutes.js';
+import { deletePushToken, registerPushToken } from './pushTokens.js';
+import {
+  accountChangesSchema,
+  accountSchema,
+  deleteAccountSchema,
+  pushTokenSchema,
+} from './schemas.js';
+import { getAccount, updateAccount } from './service.js';
 
 export const accountRoutes: Route[] = [
   defineRoute({
@@ -13,4 +22,46 @@ export const accountRoutes: Route[] = [
     response: defineJsonResponse(200, accountSchema),
     handle: (context) => getAccount(context, context.session),
   }),
+  defineRoute({
+    operationId: 'updateAccount',
+    summary: "Change the user's name or alert email setting",
+    method: 'patch',
+    path: '/me',
+    access: 'user',
+    body: accountChangesSchema,
+    response: defineJsonResponse(200, accountSchema),
+    handle: (context) => updateAccount(context, context.session, context.body),
+  }),
+  defineRoute({
+    operationId: 'deleteAccount',
+    summary: 'Delete the account, and the company if the user is its sole member',
+    // Not DELETE, whose body some clients and proxies drop.
+    method: 'post',
+    path: '/me/delete',
+    access: 'user',
+    body: deleteAccountSchema,
+    response: emptyResponse,
+    handle: (context) => deleteAccount(context, context.session, context.body),
+  }),
+  defineRoute({
+    operationId: 'registerPushToken',
+    summary: "Store the phone's push token with the session",
+    method: 'put',
+    path: '/me/push-token',
+    access: 'user',
+    body: pushTokenSchema,
+    response: emptyResponse,
+    handle: ({ db, session, body }) => registerPushToken(db, session, body.push_token),
+  }),
+  defineRoute({
+    operationId: 'deletePushToken',
+    summary: "Delete the session's push token",
+    method: 'delete',
+    path: '/me/push-token',
+    access: 'user',
+    response: emptyResponse,
+    handle: ({ db, session }) => deletePushToken(db, session),
+  }),
+  ...passwordRoutes,
+  ...companyRoutes,
 ];

@@ -1,9 +1,12 @@
 import { z } from 'zod';
+import { isIanaTimeZone, normalizeTimeZone } from '../account/timeZones.js';
 import { idSchema, nameSchema } from '../http/schemas.js';
 
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 256;
 const MAX_EMAIL_LENGTH = 254;
+const MAX_PASTED_CODE_LENGTH = 500;
+const MAX_TIME_ZONE_LENGTH = 64;
 
 export const roleSchema = z.enum(['owner', 'member', 'viewer']).meta({ id: 'Role' });
 export type Role = z.output<typeof roleSchema>;
@@ -14,19 +17,20 @@ export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH)
 export const passwordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
 export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
 
+/** Upper-cases a code and removes the spaces, dashes and invisible characters of a paste. */
+export const pastedCodeSchema = z
+  .string()
+  .max(MAX_PASTED_CODE_LENGTH)
+  .normalize('NFKC')
+  .toUpperCase()
+  .overwrite((text) => text.replaceAll(/[\s\p{Dash}\p{Cf}]/gu, ''));
+
 export const timeZoneSchema = z
   .string()
   .trim()
-  .refine(isIanaTimeZone, 'Expected an IANA time zone such as Asia/Jakarta');
-
-function isIanaTimeZone(timeZone: string): boolean {
-  try {
-    // Node 22 also accepts offsets such as +07:10, which need not align with 15-minute rollups.
-    return /^[A-Z]/.test(new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone);
-  } catch {
-    return false;
-  }
-}
+  .max(MAX_TIME_ZONE_LENGTH)
+  .refine(isIanaTimeZone, 'Expected an IANA time zone such as Asia/Jakarta')
+  .transform(normalizeTimeZone);
 
 export const signUpSchema = z.object({
   email: emailSchema,

@@ -53,7 +53,7 @@ export async function resumeSession(
       ).as('company'),
     )
     .where('token_hash', '=', tokenHash)
-    .where('last_used_at', '>', new Date(now.getTime() - SESSION_IDLE_TIMEOUT_MS))
+    .where('last_used_at', '>', getIdleCutoff(now))
     .executeTakeFirst();
   if (!row) return null;
 
@@ -70,6 +70,27 @@ export async function resumeSession(
 
 export async function deleteSession(db: Database, tokenHash: string): Promise<void> {
   await db.deleteFrom('sessions').where('token_hash', '=', tokenHash).execute();
+}
+
+export async function deleteUserSessions(db: Database, userId: string): Promise<void> {
+  await db.deleteFrom('sessions').where('user_id', '=', userId).execute();
+}
+
+export async function deleteOtherSessions(db: Database, session: Session): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where('user_id', '=', session.user.id)
+    .where('token_hash', '<>', session.tokenHash)
+    .execute();
+}
+
+export async function deleteExpiredSessions(db: Database, now: Date): Promise<void> {
+  await db.deleteFrom('sessions').where('last_used_at', '<=', getIdleCutoff(now)).execute();
+}
+
+/** A session last used at or before the returned time is expired. */
+function getIdleCutoff(now: Date): Date {
+  return new Date(now.getTime() - SESSION_IDLE_TIMEOUT_MS);
 }
 
 /** The name that history stores beside a user id, so that it outlives the account. */

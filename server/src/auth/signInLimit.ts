@@ -6,8 +6,9 @@ export type ClientContext = Context & { clientAddress: string };
 
 /**
  * Runs `checkCredential`, which throws on a wrong password or code, under the sign-in limit for
- * `email` and the client's address. The attempt is counted first and the count is cleared on
- * success, so concurrent guesses cannot exceed the limit.
+ * `email` and the client's address. The attempt is counted first, so concurrent guesses cannot
+ * exceed the limit. Success refunds that attempt only: anyone can hold a valid invite code for
+ * another person's email, so clearing the count would allow unlimited password guesses.
  */
 export async function runWithSignInLimit<Result>(
   { rateLimiters, clientAddress }: ClientContext,
@@ -18,6 +19,6 @@ export async function runWithSignInLimit<Result>(
   const key = hashSecret(`${email} ${clientAddress}`);
   await consumeRateLimit(rateLimiters.failedSignIns, key);
   const result = await checkCredential();
-  await rateLimiters.failedSignIns.delete(key);
+  await rateLimiters.failedSignIns.reward(key);
   return result;
 }

@@ -16,6 +16,7 @@ export const DEFAULT_RATE_LIMITS = {
   signUps: { points: 20, duration: 3600 },
   inviteEmails: { points: 50, duration: 3600 },
   resetEmails: { points: 5, duration: 3600 },
+  resetRequests: { points: 100, duration: 3600 },
 };
 
 export type RateLimits = typeof DEFAULT_RATE_LIMITS;
@@ -46,6 +47,7 @@ export function createRateLimiters(db: Database, limits: RateLimits): RateLimite
     signUps: createSharedLimiter('signUps'),
     inviteEmails: createSharedLimiter('inviteEmails'),
     resetEmails: createSharedLimiter('resetEmails'),
+    resetRequests: createSharedLimiter('resetRequests'),
   };
 }
 

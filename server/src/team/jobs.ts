@@ -1,3 +1,4 @@
 import type { Job } from '../jobs/job.js';
+import { sendInviteEmailJob } from './inviteEmailJob.js';
 
-export const teamJobs: Job[] = [];
+export const teamJobs: Job[] = [sendInviteEmailJob];
