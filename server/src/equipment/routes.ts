@@ -14,7 +14,7 @@ import {
   registeredDeviceSchema,
   tankSchema,
 } from './schemas.js';
-import { createTank, listTanks, updateTank } from './tanks.js';
+import { createTank, listTanks, removeTank, updateTank } from './tanks.js';
 
 export const equipmentRoutes: Route[] = [
   defineRoute({
@@ -65,9 +65,7 @@ export const equipmentRoutes: Route[] = [
     access: 'owner',
     params: idParamsSchema,
     response: emptyResponse,
-    handle: async ({ db, session, params, now }) => {
-      await updateTank(db, session.company.id, params.id, { removed_at: now });
-    },
+    handle: ({ db, session, params, now }) => removeTank(db, session.company.id, params.id, now),
   }),
   defineRoute({
     operationId: 'createEngine',

@@ -1,4 +1,5 @@
 import type { Selectable, Updateable } from 'kysely';
+import { assertNoActiveSession } from '../bunkering/queries.js';
 import type { Database } from '../db/database.js';
 import { toAnyOperand } from '../db/expressions.js';
 import type { Tanks } from '../db/tables.js';
@@ -55,4 +56,24 @@ export function updateTank(
     .where('removed_at', 'is', null)
     .returningAll()
     .executeTakeFirstOrThrow(() => createNotFoundError('tank', tankId));
+}
+
+/** Keeps the tank's history. Throws 409 while the tank has an active bunker session. */
+export function removeTank(
+  db: Database,
+  companyId: string,
+  tankId: string,
+  now: Date,
+): Promise<void> {
+  return db.transaction().execute(async (transaction) => {
+    const tank = await transaction
+      .selectFrom('tanks')
+      .select('vessel_id')
+      .where('id', '=', tankId)
+      .where('vessel_id', 'in', selectVesselIds(transaction, companyId))
+      .executeTakeFirstOrThrow(() => createNotFoundError('tank', tankId));
+    await lockVessel(transaction, companyId, tank.vessel_id);
+    await assertNoActiveSession(transaction, tankId);
+    await updateTank(transaction, companyId, tankId, { removed_at: now });
+  });
 }
