@@ -31,3 +31,12 @@ CREATE INDEX ON alerts (company_id, occurred_at, id) INCLUDE (vessel_id) WHERE s
 CREATE INDEX ON alerts (vessel_id, occurred_at, id);
 CREATE INDEX ON alerts (vessel_id) WHERE status = 'open';
 CREATE INDEX ON alerts (ref_id, last_occurred_at);
+
+-- An AlertRuleState. Write it only while holding the vessel's lock.
+ALTER TABLE vessels ADD alert_rule_state jsonb NOT NULL DEFAULT '{"engines": {}}';
+
+ALTER TABLE engines
+  -- Cached 7-day median flow in L/h by speed band index.
+  ADD flow_medians jsonb NOT NULL DEFAULT '{}',
+  -- NULL while the engine has no median.
+  ADD flow_medians_refresh_at timestamptz;

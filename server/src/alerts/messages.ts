@@ -56,7 +56,7 @@ function formatBunkerMismatchMessage(details: AlertDetails<'bunker_mismatch'>): 
   const declared = formatVolume(details.declared_m3);
   const result = details.is_short_delivery
     ? `${formatPercentage(details.mismatch_pct)} short`
-    : 'within tolerance after later readings';
+    : 'within tolerance after a revision';
   return `${received} received of ${declared} declared at ${details.port} (${result}).`;
 }
 

@@ -58,6 +58,19 @@ export async function countOpenAlerts(
   return new Map(rows.map((row) => [row.vessel_id, Number(row.alert_count)]));
 }
 
+/** Returns the alerts about `refIds` whose latest episode was at or after `since`. */
+export function listRecentAlerts(
+  db: Database,
+  companyId: string,
+  refIds: string[],
+  since: Date,
+): Promise<Alert[]> {
+  return selectAlerts(db, companyId)
+    .where('ref_id', '=', toAnyOperand(refIds))
+    .where('last_occurred_at', '>=', since)
+    .execute();
+}
+
 export function getAlert(db: Database, companyId: string, alertId: string): Promise<Alert> {
   return selectAlerts(db, companyId)
     .where('alerts.id', '=', alertId)

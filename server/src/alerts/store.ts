@@ -4,7 +4,14 @@ import { formatAlertMessage } from './messages.js';
 import { dispatchAlertJob } from './notifications.js';
 import type { AlertContent } from './schemas.js';
 
-type NewAlert = AlertContent & { vessel_id: string; ref_id: string | null; occurred_at: Date };
+export type NewAlert = AlertContent & {
+  vessel_id: string;
+  ref_id: string | null;
+  occurred_at: Date;
+  /** These two are set when the alert starts with several merged episodes. */
+  last_occurred_at?: Date;
+  occurrence_count?: number;
+};
 
 /** Inserts the alert and queues its notifications. Both exist only if `transaction` commits. */
 export async function raiseAlert(transaction: Database, alert: NewAlert, now: Date): Promise<void> {

@@ -1,3 +1,4 @@
+import type { RuleEvaluation } from '../alerts/evaluation.js';
 import type { Database } from '../db/database.js';
 import { prepareStatement } from '../db/preparedStatements.js';
 import { ProblemError } from '../http/problems.js';
@@ -52,8 +53,13 @@ const insertPost = prepareStatement(
     UPDATE devices SET last_post = $2, last_error = coalesce($3, last_error) WHERE id = $1
   ), updated_vessel AS (
     UPDATE vessels
-    SET last_seen = greatest(last_seen, $5), last_backlog_post = coalesce($6, last_backlog_post)
+    SET last_seen = greatest(last_seen, $5), last_backlog_post = coalesce($6, last_backlog_post),
+      alert_rule_state = coalesce($14, alert_rule_state)
     WHERE id = $4
+  ), updated_engines AS (
+    UPDATE engines SET hours_at_last_service = initial.running_hours
+    FROM unnest($15::uuid[], $16::float8[]) AS initial (engine_id, running_hours)
+    WHERE vessel_id = $4 AND id = initial.engine_id AND hours_at_last_service IS NULL
   )
   INSERT INTO readings (sensor_id, ts, value, lat, lon, sog_kn, cog_deg)
   SELECT sensor_id, to_timestamp(epoch_ms / 1000), value, lat, lon, sog_kn, cog_deg
@@ -65,16 +71,23 @@ const insertPost = prepareStatement(
     sog_kn = excluded.sog_kn, cog_deg = excluded.cog_deg`,
 );
 
-type Post = { device: PostingDevice; readings: Reading[]; error: DeviceError | null; now: Date };
+type Post = {
+  device: PostingDevice;
+  readings: Reading[];
+  evaluation?: RuleEvaluation;
+  error: DeviceError | null;
+  now: Date;
+};
 
-/** Writes `readings`, which are in timestamp order, with the device's and vessel's timestamps. */
+/** Writes `readings`, which are in timestamp order, with the device, vessel and rule state. */
 export async function savePost(
   transaction: Database,
-  { device, readings, error, now }: Post,
+  { device, readings, evaluation, error, now }: Post,
 ): Promise<void> {
   const newestReading = readings.at(-1);
   const lastSeen = newestReading && new Date(Math.min(newestReading.timestampMs, now.getTime()));
   const isBacklog = lastSeen && now.getTime() - lastSeen.getTime() > STALE_AFTER_MS;
+  const initialServiceHours = evaluation?.initialServiceHours ?? new Map<string, number>();
 
   await insertPost(transaction, [
     device.id,
@@ -90,5 +103,8 @@ export async function savePost(
     readings.map((reading) => reading.lon),
     readings.map((reading) => reading.sog_kn),
     readings.map((reading) => reading.cog_deg),
+    evaluation?.ruleState,
+    [...initialServiceHours.keys()],
+    [...initialServiceHours.values()],
   ]);
 }

@@ -1,13 +1,12 @@
 import { z } from 'zod';
 import type { Reading, Sensor } from '../readings/types.js';
 import { roundQuantity, toWholeLitres } from '../utils/quantities.js';
-import { MS_PER_DAY, MS_PER_MINUTE } from '../utils/time.js';
+import { MS_PER_DAY } from '../utils/time.js';
 import { quoteText, validateReading } from './readingValidation.js';
 import { gatewayRecordSchema, type RejectionCode, type SkipCode } from './schemas.js';
-import { parseTimestampMs } from './timestamps.js';
+import { MAX_CLOCK_LEAD_MS, parseTimestampMs } from './timestamps.js';
 import type { SensorState, VesselState } from './vesselState.js';
 
-const MAX_CLOCK_LEAD_MS = 5 * MS_PER_MINUTE;
 /** A GPS week rollover sets a clock back 19.6 years. */
 const MAX_RECORD_AGE_MS = 10 * 365.25 * MS_PER_DAY;
 const MAX_LEVEL_TO_CAPACITY_RATIO = 1.05;

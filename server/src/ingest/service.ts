@@ -1,3 +1,5 @@
+import { evaluateAlertRules } from '../alerts/evaluation.js';
+import { raiseOrMergeAlerts } from '../alerts/merging.js';
 import { reviseBunkerSessions } from '../bunkering/revision.js';
 import { markRollupsDirty } from '../consumption/dirtyRanges.js';
 import type { Context } from '../dependencies.js';
@@ -36,9 +38,13 @@ export function ingestRecords(
       (a, b) => a.record_index - b.record_index || a.reading_index - b.reading_index,
     );
     const error = findDeviceError(vessel, validated.rejectedRecords, skippedReadings, now);
-    await savePost(transaction, { device, readings: reconciled.readingsToWrite, error, now });
-    await markRollupsDirty(transaction, vessel.id, reconciled.readingsToWrite);
-    await reviseBunkerSessions(transaction, vessel, reconciled.readingsToWrite, now);
+    const evaluation = evaluateAlertRules(vessel, reconciled.currentReadings, now);
+
+    const readings = reconciled.readingsToWrite;
+    await savePost(transaction, { device, readings, evaluation, error, now });
+    await raiseOrMergeAlerts(transaction, evaluation.alerts, now);
+    await markRollupsDirty(transaction, vessel.id, readings);
+    await reviseBunkerSessions(transaction, vessel, readings, now);
 
     return {
       stored_count: reconciled.storedCount,

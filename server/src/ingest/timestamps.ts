@@ -1,4 +1,8 @@
 import { z } from 'zod';
+import { MS_PER_MINUTE } from '../utils/time.js';
+
+/** A client's clock may be this far ahead of the server's. */
+export const MAX_CLOCK_LEAD_MS = 5 * MS_PER_MINUTE;
 
 const TIMESTAMP_PATTERN =
   /^(\d{4})-?(\d\d)-?(\d\d)[T ](\d\d):?(\d\d)(?::?(\d\d)(?:[.,](\d+))?)?(?:Z|([+-]\d\d)(?::?(\d\d))?)$/i;
