@@ -25,7 +25,7 @@ const STYLESHEET = `
   }
   header { color: var(--accent); font-size: 1.125rem; font-weight: 700; }
   h1 { margin: 8px 0; font-size: 1.625rem; line-height: 1.2; }
-  p { margin: 0; color: var(--muted); }
+  p { margin: 0; color: var(--muted); text-wrap: balance; }
   a {
     display: block; margin: 24px 0; padding: 14px; border-radius: 14px;
     background: var(--accent); color: var(--on-accent); font-weight: 600; text-decoration: none;

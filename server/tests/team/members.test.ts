@@ -9,6 +9,7 @@ import {
   getTeam,
   removeMember,
 } from '../support/team.js';
+import { createVessel } from '../support/vessels.js';
 
 const demoteMember = (owner, member) => changeRole(owner, member, 'viewer');
 
@@ -105,4 +106,18 @@ it.each([
     .where('role', '=', 'owner')
     .execute();
   expect(owners).toHaveLength(1);
+});
+
+it.each([
+  ['was removed', (owner, member) => removeMember(owner, member)],
+  ['deleted their account', (_owner, member) => deleteAccount(member)],
+])('keeps in history the name of a member who %s', async (_description, endMembership) => {
+  const { owner, path } = await createVessel();
+  const member = await createColleague(owner, 'member', { name: 'Chief engineer' });
+  await member.client.post(`${path}/notes`).send({ text: 'Replace the fuel filter' }).expect(201);
+
+  await endMembership(owner, member).expect(204);
+
+  const notes = await owner.client.get(`${path}/notes`);
+  expect(notes.body.items).toMatchObject([{ created_by_name: 'Chief engineer' }]);
 });
