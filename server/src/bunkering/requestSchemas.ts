@@ -1,11 +1,17 @@
 import { z } from 'zod';
 import { idSchema, nameSchema, singleLineTextSchema } from '../http/schemas.js';
+import { parseTimestampMs } from '../ingest/timestamps.js';
 
 const quantitySchema = z.number().min(0.001).max(1_000_000);
 
 const noteTextSchema = singleLineTextSchema.max(100).transform((text) => text || null);
 
-const timestampSchema = z.iso.datetime({ offset: true }).transform((text) => new Date(text));
+const timestampSchema = z
+  .string()
+  .transform(parseTimestampMs)
+  .pipe(z.number('Expected ISO 8601 with Z or an offset'))
+  .transform((timestampMs) => new Date(timestampMs))
+  .describe('ISO 8601 with Z or an offset');
 
 const tankIdsSchema = z.array(idSchema).max(100);
 

@@ -34,6 +34,16 @@ it('measures from the last reading up to each time', async () => {
   });
 });
 
+it('accepts a local time with an offset and no seconds', async () => {
+  const vessel = await createVesselWithHistory();
+
+  const response = await requestPastSession(vessel, '08:00', '09:00', {
+    started_at: '2025-03-02T15:05+07:00',
+  });
+
+  expect(response.body.started_at).toBe('2025-03-02T08:05:00.000Z');
+});
+
 it('raises the mismatch alert at the end time', async () => {
   const vessel = await createVesselWithHistory();
 
