@@ -1,7 +1,7 @@
 import { group } from 'd3-array';
 import type { Tank } from '../equipment/schemas.js';
 import type { VesselState } from '../ingest/vesselState.js';
-import type { Reading, Sample } from '../readings/types.js';
+import type { Reading, Sample, Sensor } from '../readings/types.js';
 import type { TankLevel } from '../vessels/fuelStock.js';
 import { evaluateEngineTemp } from './rules/engineTemp.js';
 import { evaluateFlowSpike } from './rules/flowSpike.js';
@@ -23,8 +23,9 @@ export type RuleEvaluation = {
 
 /** The result so far, and the vessel's values at the timestamp under evaluation. */
 type Accumulator = RuleEvaluation & {
-  vessel: VesselState;
+  vesselId: string;
   tanks: (Tank & TankLevel)[];
+  engines: VesselState['engines'];
   speed: Sample | null;
   timestampsBySensorId: Map<number, number | undefined>;
 };
@@ -59,8 +60,9 @@ function createAccumulator(vessel: VesselState): Accumulator {
     ruleState: structuredClone(vessel.ruleState),
     alerts: [],
     initialServiceHours: new Map(),
-    vessel,
+    vesselId: vessel.id,
     tanks: vessel.tanks.map((tank) => ({ ...tank, level_m3: getLevel(tank.id) })),
+    engines: vessel.engines.map((engine) => ({ ...engine })),
     speed: vessel.speed,
     timestampsBySensorId: new Map(
       vessel.sensors.map(({ id, newest }) => [id, newest?.timestampMs]),
@@ -73,13 +75,13 @@ function evaluateTimestamp(
   timestampMs: number,
   readings: Reading[],
 ): void {
-  const { vessel, tanks, ruleState, alerts, timestampsBySensorId } = accumulator;
+  const { vesselId, tanks, ruleState, alerts, timestampsBySensorId } = accumulator;
   const addAlert = (alert: AlertContent, refId: string | null): void => {
     const occurredAt = new Date(timestampMs);
-    alerts.push({ ...alert, vessel_id: vessel.id, ref_id: refId, occurred_at: occurredAt });
+    alerts.push({ ...alert, vessel_id: vesselId, ref_id: refId, occurred_at: occurredAt });
   };
 
-  // Every level is applied before any rule runs, or a transfer between tanks could look like low fuel.
+  // All levels are applied first, or a transfer between tanks could look like low fuel.
   for (const { sensor, value, sog_kn: speedKn } of readings) {
     const tank = tanks.find(({ id }) => id === sensor.ref_id);
     if (tank) tank.level_m3 = value;
@@ -103,11 +105,11 @@ function evaluateTimestamp(
 }
 
 function evaluateEngineSample(
-  { vessel, ruleState, speed, initialServiceHours }: Accumulator,
-  sensor: Reading['sensor'],
+  { engines, ruleState, speed, initialServiceHours }: Accumulator,
+  sensor: Sensor,
   sample: RuleSample,
 ): AlertContent | null {
-  const engine = vessel.engines.find(({ id }) => id === sensor.ref_id);
+  const engine = engines.find(({ id }) => id === sensor.ref_id);
   if (!engine) return null;
 
   const engineState = (ruleState.engines[engine.id] ??= {});
@@ -123,13 +125,11 @@ function evaluateEngineSample(
       return alert;
     }
     case 'engine_hours': {
-      const lastServiceHours =
-        engine.hours_at_last_service ?? initialServiceHours.get(engine.id) ?? sample.value;
-      if (engine.hours_at_last_service === null)
-        initialServiceHours.set(engine.id, lastServiceHours);
-
-      const schedule = { ...engine, hours_at_last_service: lastServiceHours };
-      const { state, alert } = evaluateServiceDue(engineState.serviceDue, schedule, sample.value);
+      if (engine.hours_at_last_service === null) {
+        engine.hours_at_last_service = sample.value;
+        initialServiceHours.set(engine.id, sample.value);
+      }
+      const { state, alert } = evaluateServiceDue(engineState.serviceDue, engine, sample.value);
       engineState.serviceDue = state;
       return alert;
     }

@@ -27,3 +27,11 @@ export function parseTimestampMs(text: string): number | null {
   const timestampMs = Date.parse(`${date}T${time}${offsetHours}:${offsetMinutes}`);
   return Number.isNaN(timestampMs) ? null : timestampMs;
 }
+
+/** A request field that accepts the same formats as a record's `ts`. */
+export const timestampInputSchema = z
+  .string()
+  .meta({ format: 'date-time' })
+  .transform(parseTimestampMs)
+  .pipe(z.number({ error: 'Expected an ISO 8601 date and time with Z or an offset' }))
+  .transform((timestampMs) => new Date(timestampMs));

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { engineSchema, runningHoursSchema } from '../equipment/schemas.js';
 import { createPageSchema, pageQuerySchema } from '../http/pagination.js';
 import { idSchema } from '../http/schemas.js';
+import { timestampInputSchema } from '../ingest/timestamps.js';
 import { anomalySchema } from './anomalies/schemas.js';
 
 const MAX_TEXT_LENGTH = 2000;
@@ -18,20 +19,17 @@ const multilineTextSchema = z
     'Control characters other than line breaks and tabs are not allowed',
   );
 
-const timestampInputSchema = z.iso
-  .datetime({ offset: true, error: 'Expected an ISO 8601 date and time with Z or an offset' })
-  .transform((timestamp) => new Date(timestamp))
-  .refine(
-    (date) => date.getUTCFullYear() >= MIN_YEAR && date.getUTCFullYear() <= MAX_YEAR,
-    `The year must be from ${MIN_YEAR} to ${MAX_YEAR}`,
-  );
+const boundedTimestampSchema = timestampInputSchema.refine(
+  (date) => date.getUTCFullYear() >= MIN_YEAR && date.getUTCFullYear() <= MAX_YEAR,
+  `The year must be from ${MIN_YEAR} to ${MAX_YEAR}`,
+);
 
 export const newServiceRecordSchema = z
   .object({
     running_hours: runningHoursSchema
       .nullish()
       .describe('Default: the hour counter at performed_at'),
-    performed_at: timestampInputSchema.nullish().describe('Not in the future. Default: now'),
+    performed_at: boundedTimestampSchema.nullish().describe('Not in the future. Default: now'),
     description: multilineTextSchema.nullish(),
   })
   .meta({ id: 'NewServiceRecord' });
@@ -89,7 +87,7 @@ export const newNoteSchema = z
   .object({
     text: multilineTextSchema.min(1),
     engine_id: idSchema.nullish(),
-    due_at: timestampInputSchema.nullish(),
+    due_at: boundedTimestampSchema.nullish(),
   })
   .meta({ id: 'NewNote' });
 export type NewNote = z.output<typeof newNoteSchema>;

@@ -58,3 +58,7 @@ export function postFlowsAtSpeed(vessel, speedKn, flows) {
 export async function getMaintenance(vessel) {
   return (await vessel.client.get(`${vessel.path}/maintenance`).expect(200)).body;
 }
+
+export async function listAnomalies(vessel) {
+  return (await getMaintenance(vessel)).anomalies;
+}
