@@ -9,9 +9,11 @@ CREATE TABLE vessel_rollups (
   start_at timestamptz NOT NULL,
   -- NULL without position data.
   distance_nm float8,
+  -- The time that added distance, the part of it at 0.5 kn or more, and the part at a steady speed.
   moving_ms float8 NOT NULL,
   under_way_ms float8 NOT NULL,
   steady_ms float8 NOT NULL,
+  -- The vessel's time and all engines' fuel in each operating mode.
   stationary_ms float8 NOT NULL,
   stationary_l float8 NOT NULL,
   manoeuvring_ms float8 NOT NULL,
@@ -50,7 +52,8 @@ CREATE TABLE dirty_ranges (
 );
 CREATE INDEX ON dirty_ranges (vessel_id);
 
--- The buckets that dirty ranges affect, which wait to be rebuilt. A window lies within one slot.
+-- The buckets that dirty ranges affect, which wait to be rebuilt. There is one window per
+-- vessel and 6-hour slot, so that a long backlog is rebuilt in parts.
 CREATE TABLE stale_windows (
   vessel_id uuid NOT NULL REFERENCES vessels ON DELETE CASCADE,
   slot_start_at timestamptz NOT NULL,

@@ -1,4 +1,4 @@
-import { sum } from 'd3-array';
+import { greatest, sum } from 'd3-array';
 import {
   calculatePercentage,
   convertToTonnes,
@@ -7,12 +7,13 @@ import {
 } from '../utils/quantities.js';
 import { MS_PER_HOUR } from '../utils/time.js';
 import { FUEL_PROPERTIES } from '../vessels/fuelTypes.js';
+import type { FlowIntegral } from './flowIntegration.js';
 import { OPERATING_MODES } from './operatingModes.js';
 import type { Rollup } from './rollups/rollup.js';
 import type { Figures, ModeTotal } from './schemas.js';
 import type { EngineTotals, PeriodTotals, VesselFuel } from './totals.js';
 
-const MIN_EFFICIENCY_DISTANCE_NM = 0.1;
+const MIN_METERED_DISTANCE_NM = 0.1;
 
 /** Returns the figures of one vessel's totals, or of several vessels' totals together. */
 export function calculateFigures(totals: PeriodTotals[]): Figures {
@@ -34,14 +35,19 @@ export function calculateFigures(totals: PeriodTotals[]): Figures {
 export function calculateEngineFigures(
   engines: EngineTotals[],
 ): Pick<Figures, 'fuel_l' | 'running_h' | 'coverage_pct'> {
-  const hasMeasuredFlow = engines.some((engine) => engine.measured_ms > 0);
+  const fuelL = calculateMeasuredFuelL(engines);
   const expectedMs = sum(engines, (engine) => engine.expected_ms);
   const coveredMs = sum(engines, (engine) => Math.min(engine.measured_ms, engine.expected_ms));
   return {
-    fuel_l: hasMeasuredFlow ? roundQuantity(sumFuelL(engines)) : null,
-    running_h: hasMeasuredFlow ? toHours(sum(engines, (engine) => engine.running_ms)) : null,
+    fuel_l: fuelL,
+    running_h: fuelL === null ? null : toHours(sum(engines, (engine) => engine.running_ms)),
     coverage_pct: expectedMs > 0 ? calculatePercentage(coveredMs, expectedMs) : null,
   };
+}
+
+/** Returns null when no flow was measured. */
+export function calculateMeasuredFuelL(engines: FlowIntegral[]): number | null {
+  return engines.some((engine) => engine.measured_ms > 0) ? roundQuantity(sumFuelL(engines)) : null;
 }
 
 function calculateDistanceFigures(
@@ -50,32 +56,32 @@ function calculateDistanceFigures(
   const hasPositions = rollups.some((rollup) => rollup.distance_nm !== null);
   const distanceNm = sum(rollups, (rollup) => rollup.distance_nm);
   const movingH = sum(rollups, (rollup) => rollup.moving_ms) / MS_PER_HOUR;
-  const meteredFuelL = sum(rollups, (rollup) => rollup.metered_fuel_l);
-  const meteredDistanceNm = sum(rollups, (rollup) => rollup.metered_distance_nm);
-  const hasEnoughDistance = meteredDistanceNm >= MIN_EFFICIENCY_DISTANCE_NM;
+  const metered = rollups.filter((rollup) => rollup.metered_distance_nm >= MIN_METERED_DISTANCE_NM);
+  const meteredFuelL = sum(metered, (rollup) => rollup.metered_fuel_l);
+  const meteredDistanceNm = sum(metered, (rollup) => rollup.metered_distance_nm);
   return {
     distance_nm: hasPositions ? roundQuantity(distanceNm) : null,
     under_way_h: hasPositions ? toHours(sum(rollups, (rollup) => rollup.under_way_ms)) : null,
     avg_sog: movingH > 0 ? roundQuantity(distanceNm / movingH) : null,
-    l_per_nm: hasEnoughDistance ? roundQuantity(meteredFuelL / meteredDistanceNm) : null,
+    l_per_nm: metered.length > 0 ? roundQuantity(meteredFuelL / meteredDistanceNm) : null,
   };
 }
 
 /** Returns every mode, or none when no flow was measured. */
 export function listModeTotals({ rollup, engines }: PeriodTotals): ModeTotal[] {
-  if (engines.every((engine) => engine.measured_ms === 0)) return [];
+  const fuelL = calculateMeasuredFuelL(engines);
+  if (fuelL === null) return [];
 
-  // Rounding the running total keeps the rounded litres adding up to the rounded fuel_l.
-  let cumulativeFuelL = 0;
-  return OPERATING_MODES.map((mode) => {
-    const precedingFuelL = roundQuantity(cumulativeFuelL);
-    cumulativeFuelL += rollup[`${mode}_l`];
-    return {
-      mode,
-      duration_h: toHours(rollup[`${mode}_ms`]),
-      fuel_l: roundQuantity(roundQuantity(cumulativeFuelL) - precedingFuelL),
-    };
-  });
+  const modes = OPERATING_MODES.map((mode) => ({
+    mode,
+    duration_h: toHours(rollup[`${mode}_ms`]),
+    fuel_l: roundQuantity(rollup[`${mode}_l`]),
+  }));
+  // The largest mode absorbs the rounding error, so that the litres add up exactly.
+  const roundingErrorL = fuelL - sum(modes, (mode) => mode.fuel_l);
+  const largestMode = greatest(modes, (mode) => mode.fuel_l);
+  if (largestMode) largestMode.fuel_l = roundQuantity(largestMode.fuel_l + roundingErrorL);
+  return modes;
 }
 
 export function calculateCo2Tonnes(fuelL: number, vessel: VesselFuel): number {
@@ -87,7 +93,7 @@ function calculateFuelTonnes(fuelL: number, vessel: VesselFuel): number {
   return convertToTonnes(fuelL / LITRES_PER_M3, vessel.density_kg_m3);
 }
 
-function sumFuelL(engines: EngineTotals[]): number {
+function sumFuelL(engines: FlowIntegral[]): number {
   return sum(engines, (engine) => engine.fuel_l);
 }
 

@@ -5,7 +5,7 @@ import { splitRange, type TimeRange, type VesselRange } from '../readings/timeRa
 import { roundQuantity } from '../utils/quantities.js';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../utils/time.js';
 import { buildFlowSegments, calculateMeanFlowLph, integrateFlow } from './flowIntegration.js';
-import { sumRollups } from './rollups/queries.js';
+import { sumRollups } from './rollups/sums.js';
 import { BUCKET_MS, type EngineRollup } from './rollups/rollup.js';
 import type { FlowPoint, RollingPeriod } from './schemas.js';
 

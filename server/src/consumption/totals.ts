@@ -1,10 +1,10 @@
 import { group } from 'd3-array';
 import type { Database } from '../db/database.js';
 import { toAnyOperand } from '../db/expressions.js';
-import type { TimeRange } from '../readings/timeRanges.js';
+import { encloseRanges, type TimeRange } from '../readings/timeRanges.js';
 import type { VesselRow } from '../vessels/queries.js';
 import type { FlowIntegral } from './flowIntegration.js';
-import { sumRollups } from './rollups/queries.js';
+import { sumRollups } from './rollups/sums.js';
 import { refreshRollups } from './rollups/refresh.js';
 import type { Rollup } from './rollups/rollup.js';
 
@@ -32,7 +32,7 @@ export type PeriodTotals = {
   engines: EngineTotals[];
 };
 
-export type TotalsLookup = (vessel: VesselFuel, range: TimeRange) => PeriodTotals;
+type TotalsLookup = (vessel: VesselFuel, range: TimeRange) => PeriodTotals;
 
 /**
  * Loads up-to-date totals of every vessel for every range, in a constant number of queries.
@@ -44,10 +44,7 @@ export async function loadPeriodTotals(
   ranges: TimeRange[],
   now: Date,
 ): Promise<TotalsLookup> {
-  await refreshRollups(db, vesselIds, {
-    startMs: Math.min(...ranges.map((range) => range.startMs)),
-    endMs: Math.max(...ranges.map((range) => range.endMs)),
-  });
+  await refreshRollups(db, vesselIds, encloseRanges(ranges));
   const vesselRanges = vesselIds.flatMap((vesselId) =>
     ranges.map(({ startMs, endMs }) => ({ vesselId, startMs, endMs })),
   );

@@ -18,6 +18,14 @@ export function intersectRanges(first: TimeRange, second: TimeRange): TimeRange 
   return startMs < endMs ? { startMs, endMs } : null;
 }
 
+/** Returns the shortest range that contains all of `ranges`. */
+export function encloseRanges(ranges: TimeRange[]): TimeRange {
+  return {
+    startMs: Math.min(...ranges.map((range) => range.startMs)),
+    endMs: Math.max(...ranges.map((range) => range.endMs)),
+  };
+}
+
 /** Splits `range` at every multiple of `intervalMs`. */
 export function splitRange(range: TimeRange, intervalMs: number): TimeRange[] {
   const parts: TimeRange[] = [];
@@ -37,10 +45,6 @@ export const VESSEL_RANGES_SQL = `(
   FROM unnest($1::uuid[], $2::float8[], $3::float8[])
     WITH ORDINALITY AS parameter (vessel_id, start_ms, end_ms, range_index)
 ) AS vessel_range`;
-
-/** Selects a row of VESSEL_RANGES_SQL as a `VesselRange`. */
-export const VESSEL_RANGE_COLUMNS_SQL =
-  'vessel_range.vessel_id AS "vesselId", start_ms AS "startMs", end_ms AS "endMs"';
 
 export function toRangeParameters(ranges: VesselRange[]): [string[], number[], number[]] {
   return [

@@ -11,7 +11,7 @@ const MIN_BAND_SPEED_KN = 3;
 const SAME_SPEED_TOLERANCE = 0.02;
 
 /** A stretch at a steady speed in which every engine's flow was measured. */
-export type SteadyRun = { durationH: number; distanceNm: number; fuelL: number };
+type SteadyRun = { durationH: number; distanceNm: number; fuelL: number };
 
 /** Groups `runs` by speed in whole knots, slowest first, omitting bands under MIN_BAND_DURATION_H. */
 export function buildSpeedBands(runs: SteadyRun[]): SpeedBand[] {

@@ -4,7 +4,6 @@ import { loadPositionSeries, loadSampleSeries } from '../../readings/series.js';
 import { floorTimestamp, type TimeRange, type VesselRange } from '../../readings/timeRanges.js';
 import { MS_PER_DAY } from '../../utils/time.js';
 import { buildBucketRollups } from './buckets.js';
-import { saveRollups, sumBucketRollups } from './queries.js';
 import {
   claimStaleWindows,
   filterOutdatedVessels,
@@ -12,6 +11,8 @@ import {
   queueStaleWindows,
   SPEED_INFLUENCE_MS,
 } from './staleWindows.js';
+import { saveRollups } from './storage.js';
+import { sumBucketRollups } from './sums.js';
 
 // The advisory lock serialises a vessel's refreshes and the row lock delays its deletion. Neither
 // conflicts with the lock that ingestion takes.

@@ -7,10 +7,12 @@ import { BUCKET_MS } from './rollup.js';
 /** A speed sets the mode of the flow segments that start up to one gap later and last one more. */
 export const SPEED_INFLUENCE_MS = 2 * MAX_READING_GAP_MS;
 
-// One transaction rebuilds at most this much, plus the rest of its last slot, which bounds memory.
+// One transaction rebuilds at most this much, plus the rest of its last window, which bounds memory.
 const MAX_WINDOW_COUNT = 1000;
 const MAX_READING_COUNT = 100_000;
+const READING_COUNT_PER_VESSEL = 20_000;
 
+/** A window never crosses a multiple of this. */
 const SLOT = `interval '6 hours'`;
 const BUCKET = `interval '${BUCKET_MS} ms'`;
 
@@ -80,10 +82,10 @@ const deleteNextWindows = prepareStatement<VesselRange>(
         SELECT id FROM sensors
         WHERE vessel_id = candidate.vessel_id AND kind IN ('engine_flow', 'position')
       ))
-      LIMIT ${MAX_READING_COUNT}
+      LIMIT $4
     ) AS reading ON true
     ORDER BY vessel_id, slot_start_at
-    LIMIT ${MAX_READING_COUNT}
+    LIMIT $4
   )
   DELETE FROM stale_windows WHERE (vessel_id, slot_start_at) IN (SELECT DISTINCT * FROM claimed)
   RETURNING vessel_id AS "vesselId",
@@ -96,7 +98,8 @@ export function claimStaleWindows(
   vesselIds: string[],
   range: TimeRange,
 ): Promise<VesselRange[]> {
-  return deleteNextWindows(transaction, [vesselIds, range.startMs, range.endMs]);
+  const readingLimit = Math.min(vesselIds.length * READING_COUNT_PER_VESSEL, MAX_READING_COUNT);
+  return deleteNextWindows(transaction, [vesselIds, range.startMs, range.endMs, readingLimit]);
 }
 
 const selectStaleWindow = prepareStatement(
