@@ -1,7 +1,9 @@
 import { range } from 'd3-array';
-import { vi } from 'vitest';
 import pg from 'pg';
+import { vi } from 'vitest';
+import { createOwner } from './accounts.js';
 import { buildFlow, buildPosition, buildRecord, postBatch } from './gateway.js';
+import { createVessel } from './vessels.js';
 
 const MAX_BATCH_SIZE = 1000;
 const NM_PER_DEGREE = (3440.065 * Math.PI) / 180;
@@ -42,6 +44,18 @@ export function buildHistory(vessel, options) {
 
 export function postHistory(vessel, options) {
   return postRecords(vessel, buildHistory(vessel, options));
+}
+
+export async function createVesselInZone(timeZone, fields = {}) {
+  return createVessel({ owner: await createOwner({ time_zone: timeZone }), ...fields });
+}
+
+/** Creates a company whose vessels have each just posted the history of `historyOptions`. */
+export async function createFleet(vesselCount, historyOptions) {
+  const owner = await createOwner();
+  const vessels = await Promise.all(range(vesselCount).map(() => createVessel({ owner })));
+  await Promise.all(vessels.map((vessel) => postHistory(vessel, historyOptions)));
+  return { owner, vessels };
 }
 
 export async function getConsumption(vessel, period = '24h') {
