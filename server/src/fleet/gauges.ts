@@ -1,10 +1,13 @@
+import type { SensorKind } from '../db/tables.js';
 import type { Engine, Tank } from '../equipment/schemas.js';
+import { isSensorStale } from '../maintenance/anomalies/staleSensor.js';
+import { calculateServiceProgress } from '../maintenance/serviceProgress.js';
 import { clampFlow } from '../readings/flow.js';
 import type { LatestSampleLookup } from '../readings/queries.js';
 import type { Sample } from '../readings/types.js';
 import { calculatePercentage } from '../utils/quantities.js';
 import { calculateFuelStock } from '../vessels/fuelStock.js';
-import type { EngineGauge, TankGauge } from './schemas.js';
+import type { Dashboard, EngineGauge, TankGauge } from './schemas.js';
 
 export function buildTankGauge(tank: Tank, getLatestSample: LatestSampleLookup): TankGauge {
   const level = getLatestSample('tank_level', tank.id);
@@ -21,6 +24,7 @@ export function buildEngineGauge(engine: Engine, getLatestSample: LatestSampleLo
   const flow = getLatestSample('engine_flow', engine.id);
   const hours = getLatestSample('engine_hours', engine.id);
   const temperature = getLatestSample('engine_temp', engine.id);
+  const serviceProgress = calculateServiceProgress(engine, hours?.value ?? null);
   return {
     ...engine,
     flow_lph: flow ? clampFlow(flow.value) : null,
@@ -29,7 +33,31 @@ export function buildEngineGauge(engine: Engine, getLatestSample: LatestSampleLo
     running_hours_ts: getSampleTime(hours),
     temp_c: temperature?.value ?? null,
     temp_ts: getSampleTime(temperature),
+    hours_to_service: serviceProgress?.remaining_h ?? null,
+    is_service_due: serviceProgress?.is_due ?? false,
   };
+}
+
+export function listStaleSensors(
+  dashboard: Omit<Dashboard, 'stale_sensors'>,
+): Dashboard['stale_sensors'] {
+  function describeIfStale(
+    kind: SensorKind,
+    refId: string | null,
+    ts: Date | null,
+  ): Dashboard['stale_sensors'] {
+    return ts && isSensorStale(ts, dashboard.last_seen) ? [{ kind, ref_id: refId, ts }] : [];
+  }
+
+  return [
+    describeIfStale('position', null, dashboard.position?.ts ?? null),
+    ...dashboard.tanks.map((tank) => describeIfStale('tank_level', tank.id, tank.level_ts)),
+    ...dashboard.engines.flatMap((engine) => [
+      describeIfStale('engine_flow', engine.id, engine.flow_ts),
+      describeIfStale('engine_hours', engine.id, engine.running_hours_ts),
+      describeIfStale('engine_temp', engine.id, engine.temp_ts),
+    ]),
+  ].flat();
 }
 
 function getSampleTime(sample: Sample | undefined): Date | null {

@@ -12,7 +12,7 @@ export const fleetRoutes: Route[] = [
     path: '/vessels',
     access: 'viewer',
     response: defineJsonResponse(200, fleetSchema),
-    handle: ({ db, session, now }) => getFleet(db, session.company.id, now),
+    handle: ({ db, session, now }) => getFleet(db, session.company, now),
   }),
   defineRoute({
     operationId: 'getDashboard',
@@ -22,6 +22,6 @@ export const fleetRoutes: Route[] = [
     access: 'viewer',
     params: idParamsSchema,
     response: defineJsonResponse(200, dashboardSchema),
-    handle: ({ db, session, params, now }) => getDashboard(db, session.company.id, params.id, now),
+    handle: ({ db, session, params, now }) => getDashboard(db, session.company, params.id, now),
   }),
 ];

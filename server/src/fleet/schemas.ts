@@ -1,5 +1,8 @@
 import { z } from 'zod';
+import { activeBunkerSessionSchema } from '../bunkering/schemas.js';
 import { engineSchema, tankSchema } from '../equipment/schemas.js';
+import { idSchema } from '../http/schemas.js';
+import { sensorKindSchema } from '../readings/schemas.js';
 import { positionSchema } from '../tracks/schemas.js';
 import { vesselSchema } from '../vessels/schemas.js';
 import { vesselStatusSchema } from '../vessels/status.js';
@@ -16,6 +19,12 @@ const vesselSummarySchema = z
     is_fuel_low: z.boolean(),
     unreported_tank_count: z.int().describe('Tanks that fuel_m3 omits'),
     position: positionSchema.nullable(),
+    open_alert_count: z.int(),
+    active_bunker_sessions: z.array(activeBunkerSessionSchema),
+    used_today_l: z.number().nullable(),
+    mean_daily_fuel_l: z.number().nullable().describe('Over the last 14 days'),
+    endurance_days: z.number().nullable(),
+    days_to_low_level: z.number().nullable(),
   })
   .meta({ id: 'VesselSummary' });
 export type VesselSummary = z.output<typeof vesselSummarySchema>;
@@ -23,7 +32,12 @@ export type VesselSummary = z.output<typeof vesselSummarySchema>;
 export const fleetSchema = z
   .object({
     items: z.array(vesselSummarySchema),
-    totals: z.object({ fuel_m3: z.number().nullable(), fuel_t: z.number().nullable() }),
+    totals: z.object({
+      fuel_m3: z.number().nullable(),
+      fuel_t: z.number().nullable(),
+      used_today_m3: z.number().nullable(),
+      used_today_t: z.number().nullable(),
+    }),
   })
   .meta({ id: 'Fleet' });
 export type Fleet = z.output<typeof fleetSchema>;
@@ -48,6 +62,8 @@ const engineGaugeSchema = z
     running_hours_ts: z.date().nullable(),
     temp_c: z.number().nullable(),
     temp_ts: z.date().nullable(),
+    hours_to_service: z.number().nullable().describe('Negative when overdue'),
+    is_service_due: z.boolean(),
   })
   .meta({ id: 'EngineGauge' });
 export type EngineGauge = z.output<typeof engineGaugeSchema>;
@@ -58,6 +74,9 @@ export const dashboardSchema = z
     has_active_device: z.boolean(),
     tanks: z.array(tankGaugeSchema),
     engines: z.array(engineGaugeSchema),
+    stale_sensors: z.array(
+      z.object({ kind: sensorKindSchema, ref_id: idSchema.nullable(), ts: z.date() }),
+    ),
   })
   .meta({ id: 'Dashboard' });
 export type Dashboard = z.output<typeof dashboardSchema>;
