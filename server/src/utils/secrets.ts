@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 
-const SECRET_BYTE_COUNT = 20;
+const SECRET_BYTE_COUNT = 16;
 
 /** Returns hexadecimal after `prefix`, so that a double tap selects the whole secret. */
 export function generateSecret(prefix: string): string {
