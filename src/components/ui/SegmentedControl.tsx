@@ -1,0 +1,51 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { playSelectionHaptic } from '@/utils/haptics';
+import type { SelectionProps } from './options';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export function SegmentedControl<Value extends string>({
+  options,
+  selectedValue,
+  onSelect,
+}: SelectionProps<Value>): ReactNode {
+  function selectValue(value: Value): void {
+    playSelectionHaptic();
+    onSelect(value);
+  }
+
+  return (
+    <View role="radiogroup" className="flex-row rounded-control bg-inset">
+      {options.map(({ value, label }) => {
+        const isSelected = value === selectedValue;
+        return (
+          <Touchable
+            key={value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => selectValue(value)}
+            className="min-h-11 flex-1 p-[3px]"
+          >
+            <View
+              className={clsx(
+                'grow items-center justify-center rounded-[9px] px-0.5 py-1',
+                isSelected ? 'bg-card' : 'bg-inset',
+              )}
+            >
+              <Text
+                variant="label"
+                color={isSelected ? 'foreground' : 'muted'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
+                {label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

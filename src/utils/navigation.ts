@@ -1,0 +1,21 @@
+import { router } from 'expo-router';
+
+export const VESSEL_TABS = [
+  'overview',
+  'map',
+  'bunkering',
+  'consumption',
+  'alerts',
+  'maintenance',
+] as const;
+export type VesselTab = (typeof VESSEL_TABS)[number];
+
+/** A screen that a link opened has nothing below it, and returns to the start screen. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function openVessel(vesselId: string, tab: VesselTab = 'overview'): void {
+  router.push(`/vessels/${vesselId}?tab=${tab}`);
+}

@@ -1,0 +1,17 @@
+import { AccessibilityInfo } from 'react-native';
+import { toast } from 'sonner-native';
+import { playRefusalHaptic, playSuccessHaptic } from './haptics';
+
+// The message is the toast's id, so a repeated message replaces its toast instead of stacking.
+
+export function showSuccessToast(message: string): void {
+  playSuccessHaptic();
+  AccessibilityInfo.announceForAccessibility(message);
+  toast.success(message, { id: message });
+}
+
+export function showErrorToast(message: string): void {
+  playRefusalHaptic();
+  AccessibilityInfo.announceForAccessibility(message);
+  toast.error(message, { id: message });
+}
