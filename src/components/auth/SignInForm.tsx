@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import inputLimits from '@/api/inputLimits.json';
+import type { RequestBody } from '@/api/types';
+import { EmailField } from '@/components/forms/EmailField';
+import { PasswordField } from '@/components/forms/PasswordField';
+import { SubmitButton } from '@/components/forms/SubmitButton';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { useFieldSchemas } from '@/hooks/useFieldSchemas';
+import { useValidatedForm } from '@/hooks/useValidatedForm';
+import { setSessionToken } from '@/store/sessionStore';
+
+export function SignInForm(): ReactNode {
+  const { t } = useTranslation();
+  const fields = useFieldSchemas();
+  const signIn = useApiMutation((api, body: RequestBody<'signIn'>) =>
+    api.POST('/auth/signin', { body }),
+  );
+  const form = useValidatedForm({
+    schema: z.object({
+      email: fields.email(),
+      password: fields.password(inputLimits.signIn.password),
+    }),
+    defaultValues: { email: '', password: '' },
+    async onSubmit(values) {
+      const { token } = await signIn.mutateAsync(values);
+      setSessionToken(token);
+    },
+  });
+
+  return (
+    <>
+      <EmailField form={form} name="email" label={t('auth.email')} nextField="password" />
+      <PasswordField
+        form={form}
+        name="password"
+        label={t('auth.password')}
+        autoComplete="current-password"
+      />
+      <SubmitButton form={form} label={t('auth.signIn')} />
+    </>
+  );
+}

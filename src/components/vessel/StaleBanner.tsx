@@ -1,0 +1,22 @@
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/ui/Banner';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useFormatter } from '@/hooks/useFormatter';
+import { MS_PER_SECOND } from '@/utils/time';
+
+type StaleBannerProps = { lastSeen: string };
+
+export function StaleBanner({ lastSeen }: StaleBannerProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatAge, formatInstant } = useFormatter();
+  const age = formatAge(lastSeen, useCurrentTime(MS_PER_SECOND));
+  return (
+    <Banner
+      tone="warning"
+      icon={Clock}
+      message={t('vessel.staleBanner', { age, time: formatInstant(lastSeen) })}
+    />
+  );
+}

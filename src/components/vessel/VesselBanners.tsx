@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import Fuel from 'lucide-react-native/icons/fuel';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schema } from '@/api/types';
+import { Banner } from '@/components/ui/Banner';
+import { useFormatter } from '@/hooks/useFormatter';
+import { describeBunkerProgress } from '@/utils/bunkerProgress';
+import { StaleBanner } from './StaleBanner';
+
+type VesselBannersProps = { vessel: Schema<'Dashboard'> };
+
+export function VesselBanners({ vessel }: VesselBannersProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatStock } = useFormatter();
+  return (
+    <>
+      {vessel.status !== 'online' && vessel.last_seen !== null && (
+        <StaleBanner lastSeen={vessel.last_seen} />
+      )}
+      {vessel.is_receiving_backlog && (
+        <Banner tone="accent" icon={CloudDownload} message={t('vessel.receivingBacklog')} />
+      )}
+      {vessel.active_bunker_sessions.map((session) => (
+        <Banner
+          key={session.id}
+          tone="accent"
+          icon={Fuel}
+          message={describeBunkerProgress(session, formatStock, t)}
+          onPress={() => router.push(`/bunker-sessions/${session.id}`)}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Schema } from '@/api/types';
+import { STATUS_TONES } from '@/components/fleet/StatusBadge';
+import { ColorDot } from '@/components/ui/ColorDot';
+import { Text } from '@/components/ui/Text';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useIsOffline } from '@/store/connectivityStore';
+import { MS_PER_SECOND } from '@/utils/time';
+
+type VesselStatusLineProps = { vessel: Schema<'Dashboard'> };
+
+export function VesselStatusLine({ vessel }: VesselStatusLineProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatAge } = useFormatter();
+  const nowMs = useCurrentTime(MS_PER_SECOND);
+  // Without a connection the cached status may be long outdated, so only the age is stated.
+  const isStatusKnown = !useIsOffline();
+
+  function describeStatus(): string {
+    if (!vessel.last_seen) return t('vessel.noReadings');
+    const age = formatAge(vessel.last_seen, nowMs);
+    return isStatusKnown
+      ? t('vessel.statusLine', { status: t(`vessel.status.${vessel.status}`), age })
+      : t('vessel.lastReading', { age });
+  }
+
+  return (
+    <View className="flex-row items-center gap-1.5">
+      <ColorDot color={isStatusKnown ? STATUS_TONES[vessel.status] : 'muted'} />
+      <Text variant="caption" color="muted" numberOfLines={2} className="shrink">
+        {describeStatus()}
+      </Text>
+    </View>
+  );
+}
