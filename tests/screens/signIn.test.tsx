@@ -1,0 +1,100 @@
+import { screen } from '@testing-library/react-native';
+import { fillFields, pressControl, waitForRequest } from '../support/actions';
+import { advanceTime, api, renderApp, services } from '../support/renderApp';
+
+beforeEach(() => {
+  services.storedToken = null;
+});
+
+async function submitSignIn() {
+  renderApp();
+  await fillFields({ Email: ' owner@company.example ', Password: 'correct horse' });
+  await pressControl('Sign in');
+}
+
+function stallRequests() {
+  services.fetch = jest.fn(
+    (_url, { signal }) =>
+      new Promise((_resolve, reject) =>
+        signal.addEventListener('abort', () => reject(new Error('Cancelled'))),
+      ),
+  );
+}
+
+describe('sign in', () => {
+  it('stores the token and opens Fleet', async () => {
+    await submitSignIn();
+
+    await screen.findByText('Sea Tern');
+    expect(services.storedToken).toBe('new-session-token');
+  });
+
+  it('keeps the input after a wrong password', async () => {
+    api.failOperation('signIn', { status: 401, code: 'invalid_credentials' });
+
+    await submitSignIn();
+
+    await screen.findByText('Wrong email or password');
+    expect(screen.getByLabelText('Password')).toHaveDisplayValue('correct horse');
+  });
+
+  it('creates no session when the server is unreachable', async () => {
+    services.isServerReachable = false;
+
+    await submitSignIn();
+
+    await screen.findByText(/Can’t reach the server/);
+    expect(services.storedToken).toBeNull();
+  });
+
+  it('ignores a second press while the request is in progress', async () => {
+    stallRequests();
+    await submitSignIn();
+    await screen.findByRole('button', { name: 'Sign in', busy: true });
+
+    await pressControl('Sign in');
+
+    expect(services.fetch).toHaveBeenCalledTimes(1);
+  });
+
+  it('times out after 15 s', async () => {
+    stallRequests();
+    await submitSignIn();
+
+    await advanceTime(15_000);
+
+    expect(screen.getByText(/took too long to answer. Try again/)).toBeOnTheScreen();
+  });
+});
+
+describe('sign up', () => {
+  async function submitSignUp(password) {
+    renderApp('/sign-up');
+    await fillFields({
+      'Company name': 'Selat Marine',
+      Email: 'owner@company.example',
+      Password: password,
+    });
+    await pressControl('Create company');
+  }
+
+  it("sends the phone's time zone", async () => {
+    await submitSignUp('correct horse');
+
+    expect((await waitForRequest('signUp')).body.time_zone).toBe('Asia/Jakarta');
+  });
+
+  it('names the minimum password length', async () => {
+    await submitSignUp('short');
+
+    expect(await screen.findByText('Use at least 8 characters.')).toBeOnTheScreen();
+  });
+
+  it('says when the email has an account', async () => {
+    api.failOperation('signUp', { status: 409, code: 'email_taken' });
+
+    await submitSignUp('correct horse');
+
+    expect(await screen.findByText(/already has an account/)).toBeOnTheScreen();
+  });
+});
