@@ -1,5 +1,5 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { use, useState, type ReactNode } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { use, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -22,7 +22,36 @@ function toPickerValue(mode: Mode, date: Date): string {
   return fields.map((field) => String(field).padStart(2, '0')).join(mode === 'date' ? '-' : ':');
 }
 
-export function NativeDatePicker({
+function AndroidDatePicker({
+  mode,
+  value,
+  maximumDate,
+  onSelect,
+  onClose,
+}: DatePickerProps): ReactNode {
+  const openDialog = useEffectEvent(() => {
+    DateTimePickerAndroid.open({
+      mode,
+      value: toLocalDate(mode, value),
+      maximumDate: maximumDate ? toLocalDate('date', maximumDate) : undefined,
+      is24Hour: true,
+      onValueChange(_event, date) {
+        onSelect(toPickerValue(mode, date));
+        onClose();
+      },
+      onDismiss: onClose,
+    });
+  });
+
+  // The package's component reopens the dialog on every render, so a poll would reset the selection.
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+  return null;
+}
+
+function IosDatePicker({
   mode,
   title,
   value,
@@ -32,40 +61,28 @@ export function NativeDatePicker({
 }: DatePickerProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const colorScheme = use(ThemeContext);
   const [date, setDate] = useState(() => toLocalDate(mode, value));
-  const pickerProps = {
-    mode,
-    value: date,
-    maximumDate: maximumDate ? toLocalDate('date', maximumDate) : undefined,
-  };
 
-  function confirmDate(selectedDate: Date): void {
-    onSelect(toPickerValue(mode, selectedDate));
+  function confirmDate(): void {
+    onSelect(toPickerValue(mode, date));
     onClose();
   }
 
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        {...pickerProps}
-        is24Hour
-        onValueChange={(_event, selectedDate) => confirmDate(selectedDate)}
-        onDismiss={onClose}
-      />
-    );
-  }
   return (
     <Sheet title={title} onClose={onClose}>
       <DateTimePicker
-        {...pickerProps}
+        mode={mode}
+        value={date}
+        maximumDate={maximumDate ? toLocalDate('date', maximumDate) : undefined}
         display={mode === 'date' ? 'inline' : 'spinner'}
         accentColor={colors.accent}
-        themeVariant={colorScheme}
+        themeVariant={use(ThemeContext)}
         style={{ alignSelf: 'center' }}
         onValueChange={(_event, selectedDate) => setDate(selectedDate)}
       />
-      <Button label={t('common.done')} onPress={() => confirmDate(date)} />
+      <Button label={t('common.done')} onPress={confirmDate} />
     </Sheet>
   );
 }
+
+export const NativeDatePicker = Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker;

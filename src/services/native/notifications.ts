@@ -10,20 +10,25 @@ function toPermission({
   return canAskAgain ? 'undetermined' : 'blocked';
 }
 
+/** Android needs the channel before its prompt and before a token. It does nothing on iOS. */
+async function createAlertChannel(): Promise<void> {
+  await ExpoNotifications.setNotificationChannelAsync('alerts', {
+    name: i18n.t('common.tabs.alerts'),
+    importance: ExpoNotifications.AndroidImportance.HIGH,
+  });
+}
+
 export const notifications: Notifications = {
   getPermission: async () => toPermission(await ExpoNotifications.getPermissionsAsync()),
 
   async requestPermission() {
-    // Android 13 shows no prompt until a channel exists. The call does nothing on iOS.
-    await ExpoNotifications.setNotificationChannelAsync('alerts', {
-      name: i18n.t('common.tabs.alerts'),
-      importance: ExpoNotifications.AndroidImportance.HIGH,
-    });
+    await createAlertChannel();
     return toPermission(await ExpoNotifications.requestPermissionsAsync());
   },
 
   async getDeviceToken() {
     try {
+      await createAlertChannel();
       const { data } = await ExpoNotifications.getDevicePushTokenAsync();
       return String(data);
     } catch {
