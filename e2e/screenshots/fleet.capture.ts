@@ -7,6 +7,7 @@ import {
   buildTemperature,
   getMinutesAgo,
 } from '../support/company';
+import { failRequests, stallRequests } from '../support/states';
 import { fillFields, getButton, getVisibleText, test } from '../support/test';
 
 /** Adds a vessel with a tank per level and 26 hours of readings that end `ageMinutes` ago. */
@@ -90,19 +91,13 @@ test('largest vessel', async ({ page, company, openApp }) => {
   await captureScreen(page, 'dashboard-largest');
 });
 
-test('loading, error and deleted states', async ({ page, apiUrl, openApp }) => {
-  await page.route(`${apiUrl}/vessels`, () => {});
+test('loading, error and deleted states', async ({ page, openApp }) => {
+  await stallRequests(page, '**/vessels');
   await openApp();
   await page.getByRole('tablist').waitFor();
   await captureScreen(page, 'fleet-loading');
 
-  await page.route(`${apiUrl}/vessels`, (route) =>
-    route.fulfill({
-      status: 500,
-      contentType: 'application/problem+json',
-      body: '{"code":"internal_error"}',
-    }),
-  );
+  await failRequests(page, '**/vessels');
   await openApp();
   await getButton(page, 'Retry').waitFor();
   await captureScreen(page, 'fleet-error');
