@@ -45,6 +45,13 @@ export function applyLateLevels(
   };
 }
 
+/** A start level older than the previous session's end level would count the rise between twice. */
+export function applyPreviousEndLevel(levels: TankLevels, previousEndLevel?: Sample): TankLevels {
+  const replacesStart =
+    previousEndLevel && previousEndLevel.timestampMs >= levels.startLevel.timestampMs;
+  return replacesStart ? { ...levels, startLevel: previousEndLevel } : levels;
+}
+
 /** A whole-second timestamp may be truncated, so it stands for the end of that second. */
 function isMeasuredBy({ timestampMs }: Sample, time: Date): boolean {
   const truncationMs = timestampMs % MS_PER_SECOND === 0 ? MS_PER_SECOND : 0;

@@ -17,6 +17,7 @@ import { createDeclaration } from './declaration.js';
 import { getBunkerSession } from './detail.js';
 import { syncMismatchAlert } from './mismatchAlert.js';
 import type { PastBunkerSession } from './requestSchemas.js';
+import { reviseFollowingSessions } from './revision.js';
 import type { BunkerSession } from './schemas.js';
 
 const MAX_DURATION_H = 72;
@@ -52,6 +53,7 @@ export async function recordPastBunkerSession(
 
     const session = await insertSession(transaction, values, measuredTanks);
     await syncMismatchAlert(transaction, session, now);
+    await reviseFollowingSessions(transaction, { ...session, ended_at: input.ended_at }, now);
     return session.id;
   });
   return getBunkerSession(db, company.id, sessionId, now);

@@ -2,12 +2,14 @@ import type { Database } from '../db/database.js';
 import type { VesselState } from '../ingest/vesselState.js';
 import type { Reading, Sample } from '../readings/types.js';
 import { toWholeLitres } from '../utils/quantities.js';
-import { applyLateLevels } from './levels.js';
+import { applyLateLevels, applyPreviousEndLevel } from './levels.js';
 import { syncMismatchAlert } from './mismatchAlert.js';
 import { updateSessionRow, type BunkerSessionRow } from './queries.js';
-import { attachTanks, saveLevel, type SessionTank } from './sessionTanks.js';
+import { attachTanks, listSessionTanks, saveLevel, type SessionTank } from './sessionTanks.js';
 
 type LateLevel = Sample & { sensorId: number };
+
+type Revision = { lateLevels: LateLevel[]; newEndLevelsByTank: Map<string, Sample> };
 
 /**
  * Applies the tank levels among `writtenReadings`, which are in timestamp order, to the sessions
@@ -25,10 +27,35 @@ export async function reviseBunkerSessions(
   if (!oldestLevel) return;
 
   const sessions = await listSessionsSince(transaction, vessel.id, oldestLevel.timestampMs);
+  await applyRevision(transaction, sessions, { lateLevels, newEndLevelsByTank: new Map() }, now);
+}
+
+/** Applies a past bunkering's end levels to the sessions after it. Requires the vessel's lock. */
+export async function reviseFollowingSessions(
+  transaction: Database,
+  pastSession: { id: string; vessel_id: string; ended_at: Date },
+  now: Date,
+): Promise<void> {
+  const { id, vessel_id: vesselId, ended_at: endedAt } = pastSession;
+  const tanks = await listSessionTanks(transaction, id);
+  const newEndLevelsByTank = new Map(tanks.map((tank) => [tank.id, tank.lastLevel]));
+
+  const sessions = await listSessionsSince(transaction, vesselId, endedAt.getTime());
+  const followingSessions = sessions.filter((session) => session.started_at >= endedAt);
+  await applyRevision(transaction, followingSessions, { lateLevels: [], newEndLevelsByTank }, now);
+}
+
+/** `sessions` are oldest first, so that a new end level is known before the tank's next session. */
+async function applyRevision(
+  transaction: Database,
+  sessions: BunkerSessionRow[],
+  revision: Revision,
+  now: Date,
+): Promise<void> {
   for (const session of await attachTanks(transaction, sessions)) {
     let hasNewResult = false;
     for (const tank of session.tanks) {
-      if (await reviseTank(transaction, session, tank, lateLevels)) hasNewResult = true;
+      if (await reviseTank(transaction, session, tank, revision)) hasNewResult = true;
     }
     if (!hasNewResult) continue;
 
@@ -57,6 +84,8 @@ function listSessionsSince(
     .where('vessel_id', '=', vesselId)
     .where('status', '!=', 'cancelled')
     .where((builder) => builder.fn.coalesce('ended_at', 'started_at'), '>=', new Date(timestampMs))
+    .orderBy('started_at')
+    .orderBy('ended_at')
     .execute();
 }
 
@@ -65,12 +94,18 @@ async function reviseTank(
   transaction: Database,
   session: BunkerSessionRow,
   tank: SessionTank,
-  lateLevels: LateLevel[],
+  { lateLevels, newEndLevelsByTank }: Revision,
 ): Promise<boolean> {
   const tankLevels = lateLevels.filter((level) => level.sensorId === tank.sensor_id);
-  const { startLevel, lastLevel } = applyLateLevels(tank, session, tankLevels);
+  const { startLevel, lastLevel } = applyPreviousEndLevel(
+    applyLateLevels(tank, session, tankLevels),
+    newEndLevelsByTank.get(tank.id),
+  );
   if (startLevel !== tank.startLevel) await saveLevel(transaction, tank, 'start', startLevel);
-  if (lastLevel !== tank.lastLevel) await saveLevel(transaction, tank, 'end', lastLevel);
+  if (lastLevel !== tank.lastLevel) {
+    await saveLevel(transaction, tank, 'end', lastLevel);
+    newEndLevelsByTank.set(tank.id, lastLevel);
+  }
 
   return (
     toWholeLitres(startLevel.value) !== toWholeLitres(tank.startLevel.value) ||
