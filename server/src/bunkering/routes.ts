@@ -3,7 +3,7 @@ import { defineJsonResponse } from '../http/responses.js';
 import { defineRoute, type Route } from '../http/route.js';
 import { idParamsSchema } from '../http/schemas.js';
 import { cancelBunkerSession, endBunkerSession } from './completion.js';
-import { updateDeliveryNote } from './deliveryNote.js';
+import { previewDeliveryNote, updateDeliveryNote } from './deliveryNote.js';
 import { getBunkerSession } from './detail.js';
 import { recordPastBunkerSession } from './pastSessions.js';
 import {
@@ -12,7 +12,12 @@ import {
   newBunkerSessionSchema,
   pastBunkerSessionSchema,
 } from './requestSchemas.js';
-import { bunkerPreviewSchema, bunkerSessionPageSchema, bunkerSessionSchema } from './schemas.js';
+import {
+  bunkerPreviewSchema,
+  bunkerSessionPageSchema,
+  bunkerSessionSchema,
+  bunkerSessionSummarySchema,
+} from './schemas.js';
 import { previewBunkerSession, startBunkerSession } from './start.js';
 import { listBunkerSessions } from './summaries.js';
 
@@ -84,6 +89,18 @@ export const bunkeringRoutes: Route[] = [
     body: deliveryNoteChangesSchema,
     response: defineJsonResponse(200, bunkerSessionSchema),
     handle: (context) => updateDeliveryNote(context, context.params.id, context.body),
+  }),
+  defineRoute({
+    operationId: 'previewDeliveryNote',
+    summary: "Get a bunker session's result with a corrected note, without storing anything",
+    method: 'post',
+    path: '/bunker-sessions/{id}/preview',
+    access: 'member',
+    params: idParamsSchema,
+    body: deliveryNoteChangesSchema,
+    response: defineJsonResponse(200, bunkerSessionSummarySchema),
+    handle: ({ db, session, params, body }) =>
+      previewDeliveryNote(db, session.company.id, params.id, body),
   }),
   defineRoute({
     operationId: 'endBunkerSession',

@@ -15,14 +15,16 @@ export const activeBunkerSessionSchema = z
   .object({
     id: idSchema,
     port: z.string(),
+    tank_ids: z.array(idSchema),
     declared_m3: z.number(),
+    declared_t: z.number().nullable().describe("The delivery note's tonnes as entered"),
     delivered_m3: z.number(),
     tonnes_per_m3: conversionShape.tonnes_per_m3,
   })
   .meta({ id: 'ActiveBunkerSession' });
 export type ActiveBunkerSession = z.output<typeof activeBunkerSessionSchema>;
 
-const bunkerSessionSummarySchema = z
+export const bunkerSessionSummarySchema = z
   .object({
     ...activeBunkerSessionSchema.shape,
     ...conversionShape,
@@ -32,7 +34,6 @@ const bunkerSessionSummarySchema = z
     supplier: z.string().nullable(),
     started_at: z.date(),
     ended_at: z.date().nullable().describe('Time of completion or cancellation'),
-    declared_t: z.number().nullable().describe("The delivery note's tonnes as entered"),
     shortfall_m3: z
       .number()
       .nullable()

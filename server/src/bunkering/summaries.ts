@@ -30,6 +30,7 @@ export function summarizeSession(
     ...session,
     ...mismatch,
     ...calculateConversion(session),
+    tank_ids: session.tanks.map((tank) => tank.id),
     tank_names: session.tanks.map((tank) => tank.name),
     delivered_m3: deliveredM3,
     is_revised: session.revised_at !== null,

@@ -16,6 +16,7 @@ const WRITE_ROUTES = [
   ['post', '/vessels/:vessel/bunker-sessions/preview'],
   ['post', '/vessels/:vessel/bunker-sessions/past'],
   ['patch', '/bunker-sessions/:session'],
+  ['post', '/bunker-sessions/:session/preview'],
   ['post', '/bunker-sessions/:session/end'],
   ['post', '/bunker-sessions/:session/cancel'],
 ];

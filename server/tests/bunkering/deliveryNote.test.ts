@@ -160,3 +160,26 @@ describe('preview', () => {
     expect(preview.fit).toEqual({ free_capacity_m3: 70, excess_m3: 30, expected_fill_pct: 110 });
   });
 });
+
+describe('preview of a correction', () => {
+  async function previewCorrection(session, changes) {
+    return (await session.client.post(`${session.path}/preview`).send(changes).expect(200)).body;
+  }
+
+  it('gives the result with the corrected quantity', async () => {
+    const { vessel, session } = await createActiveSession({ startLevels: [50], declared_m3: 100 });
+    await postNextLevels(vessel, 149);
+
+    const preview = await previewCorrection(session, { declared_m3: 99.2 });
+
+    expect(preview).toMatchObject({ shortfall_m3: 0.2, is_short_delivery: false });
+  });
+
+  it('stores nothing', async () => {
+    const { session } = await createActiveSession({ declared_m3: 100 });
+
+    await previewCorrection(session, { declared_m3: 99.2 });
+
+    expect((await getSession(session)).declared_m3).toBe(100);
+  });
+});

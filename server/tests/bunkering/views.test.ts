@@ -126,6 +126,8 @@ describe('lists', () => {
         {
           id: session.id,
           port: 'Tanjung Priok',
+          tank_ids: vessel.tanks.map((tank) => tank.id),
+          declared_t: null,
           declared_m3: 100,
           delivered_m3: 12.5,
           tonnes_per_m3: 0.86,
