@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { createColleague, createOwner } from '../support/accounts.js';
 import { dumpDatabase } from '../support/emails.js';
 import { buildLevel, postRecord } from '../support/gateway.js';
+import { waitForBlockedQueries } from '../support/locks.js';
 import { db, runQueuedJobs } from '../support/server.js';
 import { createInvite, createUserWithoutCompany, deleteAccount, signIn } from '../support/team.js';
 import { createVessel } from '../support/vessels.js';
@@ -69,5 +70,23 @@ describe('as the sole member', () => {
     await runQueuedJobs();
 
     expect(await db.selectFrom('readings').select('value').execute()).toEqual([{ value: 200 }]);
+  });
+
+  it('locks vessels in id order, like the rollup refresh', async () => {
+    const owner = await createOwner();
+    const vessels = [await createVessel({ owner }), await createVessel({ owner })];
+    const [lowerId, higherId] = vessels.map(({ id }) => id).sort();
+    await owner.client.patch(`/vessels/${higherId}`).send({ name: 'Albatross' }).expect(200);
+
+    const refresh = await db.startTransaction().execute();
+    const lockableVessels = refresh.selectFrom('vessels').select('id').forKeyShare().skipLocked();
+    await lockableVessels.where('id', '=', lowerId).execute();
+    const deletion = Promise.resolve(deleteAccount(owner, { delete_company: true }).expect(204));
+    await waitForBlockedQueries(1);
+    const lockedRows = await lockableVessels.where('id', '=', higherId).execute();
+    await refresh.commit().execute();
+    await deletion;
+
+    expect(lockedRows).toEqual([{ id: higherId }]);
   });
 });
