@@ -82,5 +82,10 @@ export const companyChangesSchema = z.object({
 });
 
 export const timeZoneOptionSchema = z
-  .object({ name: z.string(), utc_offset_minutes: z.int().describe('At the time of the request') })
+  .object({
+    name: z.string(),
+    long_name: z.string().nullable().describe('In English, such as India Standard Time'),
+    utc_offset_minutes: z.int().describe('At the time of the request'),
+  })
   .meta({ id: 'TimeZone' });
+export type TimeZoneOption = z.output<typeof timeZoneOptionSchema>;

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import timezone from 'dayjs/plugin/timezone.js';
 import utc from 'dayjs/plugin/utc.js';
+import type { TimeZoneOption } from './schemas.js';
 
 dayjs.extend(utc);
 dayjs.extend(timezone);
@@ -46,11 +47,27 @@ export function isIanaTimeZone(timeZone: string): boolean {
   }
 }
 
-/** Returns every zone with its offset at `now`, ordered by offset and then by name. */
-export function listTimeZones(now: Date): { name: string; utc_offset_minutes: number }[] {
+/** Constructing a formatter for every zone would block each request for tens of milliseconds. */
+const longNameFormats: Record<string, Intl.DateTimeFormat> = {};
+
+/** Returns null for a zone that Intl names only by its offset. */
+function findLongName(timeZone: string, now: Date): string | null {
+  longNameFormats[timeZone] ??= new Intl.DateTimeFormat('en', { timeZone, timeZoneName: 'long' });
+  const namePart = longNameFormats[timeZone]
+    .formatToParts(now)
+    .find(({ type, value }) => type === 'timeZoneName' && !value.startsWith('GMT'));
+  return namePart?.value ?? null;
+}
+
+/** Returns every zone as it is at `now`, ordered by offset and then by name. */
+export function listTimeZones(now: Date): TimeZoneOption[] {
   const names = new Set(['UTC', ...Intl.supportedValuesOf('timeZone').map(getCurrentName)]);
   return [...names]
     .sort()
-    .map((name) => ({ name, utc_offset_minutes: dayjs(now).tz(name).utcOffset() }))
+    .map((name) => ({
+      name,
+      long_name: findLongName(name, now),
+      utc_offset_minutes: dayjs(now).tz(name).utcOffset(),
+    }))
     .sort((first, second) => first.utc_offset_minutes - second.utc_offset_minutes);
 }

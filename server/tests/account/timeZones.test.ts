@@ -8,6 +8,10 @@ async function listTimeZones() {
   return (await client.get('/time-zones').expect(200)).body.items;
 }
 
+async function findTimeZone(name) {
+  return (await listTimeZones()).find((timeZone) => timeZone.name === name);
+}
+
 it.each([
   ['UTC', '2025-01-15', 0],
   ['Asia/Kolkata', '2025-01-15', 330],
@@ -18,7 +22,15 @@ it.each([
 ])('lists %s on %s with an offset of %i minutes', async (name, date, expectedOffset) => {
   clock.setTime(date);
 
-  expect(await listTimeZones()).toContainEqual({ name, utc_offset_minutes: expectedOffset });
+  expect((await findTimeZone(name)).utc_offset_minutes).toBe(expectedOffset);
+});
+
+it.each([
+  ['Asia/Kolkata', 'India Standard Time'],
+  ['Asia/Makassar', 'Central Indonesia Time'],
+  ['Asia/Urumqi', null],
+])('lists %s with long_name %s', async (name, expectedLongName) => {
+  expect((await findTimeZone(name)).long_name).toBe(expectedLongName);
 });
 
 it('orders the zones from west to east', async () => {
