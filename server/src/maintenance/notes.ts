@@ -75,7 +75,7 @@ export async function deleteNote(db: Database, companyId: string, noteId: string
     .executeTakeFirstOrThrow(() => createNotFoundError('note', noteId));
 }
 
-function getNote(db: Database, companyId: string, noteId: string): Promise<Note> {
+export function getNote(db: Database, companyId: string, noteId: string): Promise<Note> {
   return selectNotes(db)
     .where('id', '=', noteId)
     .where('vessel_id', 'in', selectVesselIds(db, companyId))

@@ -1,7 +1,7 @@
 import { defineJsonResponse, emptyResponse } from '../http/responses.js';
 import { defineRoute, type Route } from '../http/route.js';
 import { idParamsSchema } from '../http/schemas.js';
-import { createNote, deleteNote, listNotes, updateNote } from './notes.js';
+import { createNote, deleteNote, getNote, listNotes, updateNote } from './notes.js';
 import {
   maintenanceSchema,
   newNoteSchema,
@@ -60,6 +60,16 @@ export const maintenanceRoutes: Route[] = [
     body: newNoteSchema,
     response: defineJsonResponse(201, noteSchema),
     handle: ({ db, session, params, body, now }) => createNote(db, session, params.id, body, now),
+  }),
+  defineRoute({
+    operationId: 'getNote',
+    summary: 'Get a maintenance note',
+    method: 'get',
+    path: '/notes/{id}',
+    access: 'viewer',
+    params: idParamsSchema,
+    response: defineJsonResponse(200, noteSchema),
+    handle: ({ db, session, params }) => getNote(db, session.company.id, params.id),
   }),
   defineRoute({
     operationId: 'updateNote',

@@ -1,9 +1,14 @@
-import { group } from 'd3-array';
+import { group, index } from 'd3-array';
 import { sql, type NotNull } from 'kysely';
+import { calculateMeasuredFuelL } from '../../consumption/figures.js';
+import { BUCKET_MS } from '../../consumption/rollups/rollup.js';
+import { loadPeriodTotals, type VesselFuel } from '../../consumption/totals.js';
 import type { Database } from '../../db/database.js';
 import { toEpochMs } from '../../db/expressions.js';
+import { floorTimestamp, type TimeRange } from '../../readings/timeRanges.js';
 import type { SensorActivity } from './staleSensor.js';
 import type { SampleStep } from './types.js';
+import { LEVEL_TOLERANCE_PCT, type ConstantLevel } from './unchangedLevel.js';
 
 /** Returns the sensors that have reported, except those of removed tanks and engines. */
 export function listSensorActivity(db: Database, vesselId: string): Promise<SensorActivity[]> {
@@ -49,4 +54,46 @@ export async function loadCandidateSteps(
     ORDER BY ts
   `.execute(db);
   return group(rows, (row) => row.ref_id);
+}
+
+/** Returns how long each tank has held its newest level since `windowStart`, by tank id. */
+export async function loadConstantLevels(
+  db: Database,
+  vesselId: string,
+  windowStart: Date,
+): Promise<Map<string, ConstantLevel>> {
+  const { rows } = await sql<ConstantLevel & { ref_id: string }>`
+    SELECT ref_id, newest.value AS "levelM3",
+      ${toEpochMs('first_unchanged.ts')} AS "startMs", ${toEpochMs('newest.ts')} AS "endMs"
+    FROM latest_readings AS newest
+    JOIN tanks ON tanks.id = ref_id
+    LEFT JOIN LATERAL (
+      SELECT ts FROM readings
+      WHERE sensor_id = newest.sensor_id AND ts > ${windowStart}
+        AND abs(value - newest.value) > capacity_m3 * ${LEVEL_TOLERANCE_PCT} / 100
+      ORDER BY ts DESC LIMIT 1
+    ) AS last_different ON true
+    CROSS JOIN LATERAL (
+      SELECT ts FROM readings
+      WHERE sensor_id = newest.sensor_id AND ts > coalesce(last_different.ts, ${windowStart})
+      ORDER BY ts LIMIT 1
+    ) AS first_unchanged
+    WHERE newest.vessel_id = ${vesselId}
+  `.execute(db);
+  return index(rows, (row) => row.ref_id);
+}
+
+/** Sums the whole buckets inside `range`, which gives a lower bound. `db` must not be a transaction. */
+export async function loadConsumedFuelL(
+  db: Database,
+  vessel: VesselFuel,
+  range: TimeRange,
+  now: Date,
+): Promise<number> {
+  const buckets = {
+    startMs: Math.ceil(range.startMs / BUCKET_MS) * BUCKET_MS,
+    endMs: floorTimestamp(range.endMs, BUCKET_MS),
+  };
+  const getTotals = await loadPeriodTotals(db, [vessel.id], [buckets], now);
+  return calculateMeasuredFuelL(getTotals(vessel, buckets).engines) ?? 0;
 }

@@ -60,6 +60,33 @@ const hourCounterDecreaseAnomalySchema = z
   })
   .meta({ id: 'HourCounterDecreaseAnomaly' });
 
+const efficiencyDriftAnomalySchema = z
+  .object({
+    kind: z.literal('efficiency_drift'),
+    occurred_at: z.date().describe("Time of the vessel's newest reading"),
+    evidence: z.object({
+      change_pct: z.number(),
+      recent_l_per_nm: z.number().describe('Over the last 14 days'),
+      baseline_l_per_nm: z.number().describe('At the same speeds over the 60 days before'),
+      recent_h: z.number().describe('Hours of steady running behind recent_l_per_nm'),
+      baseline_h: z.number().describe('Hours of steady running in the 60 days before'),
+    }),
+  })
+  .meta({ id: 'EfficiencyDriftAnomaly' });
+
+const unchangedLevelAnomalySchema = z
+  .object({
+    kind: z.literal('unchanged_level'),
+    occurred_at: z.date().describe('Time up to which every tank has reported'),
+    evidence: z.object({
+      level_m3: z.number().describe('Total of all tanks'),
+      consumed_l: z.number().describe('In the whole 15-minute buckets since started_at'),
+      started_at: z.date().describe('At most 7 days ago'),
+      duration_h: z.number(),
+    }),
+  })
+  .meta({ id: 'UnchangedLevelAnomaly' });
+
 export const anomalySchema = z
   .discriminatedUnion('kind', [
     flowSpikeAnomalySchema,
@@ -67,6 +94,8 @@ export const anomalySchema = z
     staleSensorAnomalySchema,
     levelDropToZeroAnomalySchema,
     hourCounterDecreaseAnomalySchema,
+    efficiencyDriftAnomalySchema,
+    unchangedLevelAnomalySchema,
   ])
   .meta({ id: 'Anomaly' });
 export type Anomaly = z.output<typeof anomalySchema>;
