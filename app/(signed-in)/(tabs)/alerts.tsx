@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FilteredAlertList } from '@/components/alerts/FilteredAlertList';
+import { Screen } from '@/components/ui/Screen';
+import { useAccount } from '@/hooks/useAccount';
+import { useAlerts } from '@/hooks/useAlerts';
+import { useFormatter } from '@/hooks/useFormatter';
+
+export default function AlertsRoute(): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const companyName = useAccount().data?.company?.name;
+  const { query, openCount, openVesselCount } = useAlerts('open');
+  const summary = t('alerts.summary', {
+    openCount: formatNumber(openCount),
+    count: openVesselCount,
+  });
+
+  return (
+    <Screen
+      variant="tab"
+      title={t('common.tabs.alerts')}
+      subtitle={query.data ? summary : companyName}
+    >
+      <FilteredAlertList />
+    </Screen>
+  );
+}
