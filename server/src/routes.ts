@@ -1,4 +1,5 @@
 import { accountRoutes } from './account/routes.js';
+import { accountingRoutes } from './accounting/routes.js';
 import { alertRoutes } from './alerts/routes.js';
 import { authRoutes } from './auth/routes.js';
 import { bunkeringRoutes } from './bunkering/routes.js';
@@ -28,6 +29,7 @@ export const routes: Route[] = [
   ...bunkeringRoutes,
   ...consumptionRoutes,
   ...reportRoutes,
+  ...accountingRoutes,
   ...teamRoutes,
   ...trackRoutes,
 ];

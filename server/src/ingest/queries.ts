@@ -1,3 +1,4 @@
+import { buildMarkBucketsSql, listAffectedBuckets } from '../accounting/losses/uncheckedBuckets.js';
 import type { RuleEvaluation } from '../alerts/evaluation.js';
 import type { Database } from '../db/database.js';
 import { prepareStatement } from '../db/preparedStatements.js';
@@ -60,6 +61,8 @@ const insertPost = prepareStatement(
     UPDATE engines SET hours_at_last_service = initial.running_hours
     FROM unnest($15::uuid[], $16::float8[]) AS initial (engine_id, running_hours)
     WHERE vessel_id = $4 AND id = initial.engine_id AND hours_at_last_service IS NULL
+  ), marked_buckets AS (
+    ${buildMarkBucketsSql('$4', '$17')}
   )
   INSERT INTO readings (sensor_id, ts, value, lat, lon, sog_kn, cog_deg)
   SELECT sensor_id, to_timestamp(epoch_ms / 1000), value, lat, lon, sog_kn, cog_deg
@@ -79,7 +82,10 @@ type Post = {
   now: Date;
 };
 
-/** Writes `readings`, which are in timestamp order, with the device, vessel and rule state. */
+/**
+ * Writes `readings`, which are in timestamp order, with the device, vessel and rule state, and
+ * queues them for loss detection.
+ */
 export async function savePost(
   transaction: Database,
   { device, readings, evaluation, error, now }: Post,
@@ -106,5 +112,6 @@ export async function savePost(
     evaluation?.ruleState,
     [...initialServiceHours.keys()],
     [...initialServiceHours.values()],
+    listAffectedBuckets(readings),
   ]);
 }

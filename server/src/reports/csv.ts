@@ -1,5 +1,12 @@
-import { stringify } from 'csv-stringify/sync';
-import type { CsvDelimiter, FleetReport, PeriodSummary, VesselReport } from './schemas.js';
+import { stringify, type ColumnOption } from 'csv-stringify/sync';
+import type { StockBalance } from '../accounting/balance/schemas.js';
+import type {
+  CsvDelimiter,
+  FleetReport,
+  PeriodSummary,
+  ReportSummary,
+  VesselReport,
+} from './schemas.js';
 
 type CsvRow = PeriodSummary & { vessel_id: string | null; vessel_name: string; time_zone: string };
 
@@ -24,6 +31,19 @@ const COLUMNS: (keyof CsvRow)[] = [
   'time_zone',
 ];
 
+const BALANCE_COLUMNS: (keyof StockBalance | ColumnOption)[] = [
+  'opening_m3',
+  'received_m3',
+  'consumed_m3',
+  'transferred_m3',
+  'tank_change_m3',
+  'closing_m3',
+  'unexplained_m3',
+  'tolerance_m3',
+  { key: 'status', header: 'balance_status' },
+  { key: 'reason.code', header: 'balance_reason' },
+];
+
 const SEPARATORS: Record<CsvDelimiter, { field: string; decimal: string }> = {
   comma: { field: ',', decimal: '.' },
   semicolon: { field: ';', decimal: ',' },
@@ -32,12 +52,16 @@ const SEPARATORS: Record<CsvDelimiter, { field: string; decimal: string }> = {
 const FLEET_NAME = 'All vessels';
 
 /** The selected period, then the earlier periods of the trend, newest first. */
-export function buildVesselCsv(report: VesselReport, delimiter: CsvDelimiter): CsvFile {
+export function buildVesselCsv(
+  report: VesselReport,
+  trend: (ReportSummary & StockBalance)[],
+  delimiter: CsvDelimiter,
+): CsvFile {
   const { vessel_name, time_zone } = report;
-  const rows = report.trend.toReversed().map((summary) => ({ ...summary, vessel_name, time_zone }));
+  const rows = trend.toReversed().map((summary) => ({ ...summary, vessel_name, time_zone }));
   return {
     fileName: buildFileName(vessel_name, report.summary),
-    content: formatCsv(rows, delimiter),
+    content: formatCsv(rows, [...COLUMNS, ...BALANCE_COLUMNS], delimiter),
   };
 }
 
@@ -48,13 +72,20 @@ export function buildFleetCsv(report: FleetReport, delimiter: CsvDelimiter): Csv
     ...items.map(({ name, summary }) => ({ ...summary, vessel_name: name, time_zone })),
     { ...totals, vessel_id: null, vessel_name: FLEET_NAME, time_zone },
   ];
-  return { fileName: buildFileName(FLEET_NAME, totals), content: formatCsv(rows, delimiter) };
+  return {
+    fileName: buildFileName(FLEET_NAME, totals),
+    content: formatCsv(rows, COLUMNS, delimiter),
+  };
 }
 
-function formatCsv(rows: CsvRow[], delimiter: CsvDelimiter): string {
+function formatCsv(
+  rows: CsvRow[],
+  columns: (string | ColumnOption)[],
+  delimiter: CsvDelimiter,
+): string {
   const separators = SEPARATORS[delimiter];
   return stringify(rows, {
-    columns: COLUMNS,
+    columns,
     header: true,
     bom: true,
     delimiter: separators.field,

@@ -8,7 +8,7 @@ import {
   reportQuerySchema,
   vesselReportSchema,
 } from './schemas.js';
-import { getFleetReport, getVesselReport } from './service.js';
+import { getFleetReport, getVesselReport, listTrendBalances } from './service.js';
 
 export const reportRoutes: Route[] = [
   defineRoute({
@@ -34,7 +34,7 @@ export const reportRoutes: Route[] = [
     response: csvResponse,
     handle: async ({ db, session, params, query, now }) => {
       const report = await getVesselReport(db, session.company, params.id, query, now);
-      return buildVesselCsv(report, query.delimiter);
+      return buildVesselCsv(report, await listTrendBalances(db, report, now), query.delimiter);
     },
   }),
   defineRoute({

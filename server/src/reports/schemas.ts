@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { stockBalanceSchema } from '../accounting/balance/schemas.js';
 import { figuresSchema, operatingModesSchema } from '../consumption/schemas.js';
 import { idSchema } from '../http/schemas.js';
 
@@ -76,6 +77,7 @@ export const vesselReportSchema = navigationSchema
     comparison: comparisonSchema,
     trend: z.array(reportSummarySchema).describe('Oldest first, ending with the selected period'),
     operating_modes: operatingModesSchema,
+    stock_balance: stockBalanceSchema,
   })
   .meta({ id: 'VesselReport' });
 export type VesselReport = z.output<typeof vesselReportSchema>;

@@ -1,3 +1,5 @@
+import type { StockBalance } from '../accounting/balance/schemas.js';
+import { getStockBalance } from '../accounting/balance/service.js';
 import type { Company } from '../auth/schemas.js';
 import { calculateFigures, listModeTotals } from '../consumption/figures.js';
 import type { Figures } from '../consumption/schemas.js';
@@ -42,7 +44,22 @@ export async function getVesselReport(
     comparison: compareRanges(compared, getFigures),
     trend: trendPeriods.map(buildSummary),
     operating_modes: listModeTotals(getTotals(vessel, period)),
+    stock_balance: await getStockBalance(db, vesselId, period, now),
   };
+}
+
+/** Returns each period of the report's trend with its stock balance, oldest first. */
+export async function listTrendBalances(
+  db: Database,
+  { trend, time_zone }: VesselReport,
+  now: Date,
+): Promise<(ReportSummary & StockBalance)[]> {
+  const rows = [];
+  for (const summary of trend) {
+    const period = resolvePeriod({ period: summary.period, date: summary.start }, time_zone, now);
+    rows.push({ ...summary, ...(await getStockBalance(db, summary.vessel_id, period, now)) });
+  }
+  return rows;
 }
 
 export async function getFleetReport(
