@@ -1,13 +1,14 @@
+import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UnavailableState } from '@/components/query/UnavailableState';
 import { Screen } from '@/components/ui/Screen';
-import { Redirect } from 'expo-router';
-import { useIsSignedIn } from '@/store/sessionStore';
+import { useStartPath } from '@/hooks/useStartPath';
 
 export default function NotFoundRoute(): ReactNode {
   const { t } = useTranslation();
-  if (!useIsSignedIn()) return <Redirect href="/sign-in" />;
+  const startPath = useStartPath();
+  if (startPath !== '/') return <Redirect href={startPath} />;
 
   return (
     <Screen title={t('common.appName')}>

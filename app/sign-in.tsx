@@ -32,6 +32,11 @@ export default function SignInRoute(): ReactNode {
             variant="secondary"
             onPress={() => router.push('/sign-up')}
           />
+          <Button
+            label={t('auth.haveInvite')}
+            variant="plain"
+            onPress={() => router.push('/accept-invite')}
+          />
         </View>
       </FormScrollView>
     </View>

@@ -1,15 +1,17 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { unwrapData, useApi } from '@/api/client';
 import type { Schema } from '@/api/types';
-import { useIsSignedIn } from '@/store/sessionStore';
+import { useSessionStore } from '@/store/sessionStore';
 
-/** The signed-in layout passes `pollIntervalMs`; every other caller reads the same cached result. */
+/** `RootNavigator` passes `pollIntervalMs`; every other caller reads the same cached result. */
 export function useAccount(pollIntervalMs?: number): UseQueryResult<Schema<'Account'>> {
   const api = useApi();
+  // Clearing the cache notifies no observer, so a switch between two accounts must cause a render.
+  const token = useSessionStore((state) => state.token);
   return useQuery({
     queryKey: ['account'],
     queryFn: () => unwrapData(api.GET('/me')),
-    enabled: useIsSignedIn(),
+    enabled: token !== null,
     refetchInterval: pollIntervalMs,
     refetchOnMount: pollIntervalMs !== undefined,
   });

@@ -1,11 +1,12 @@
 import { useApi } from '@/api/client';
 import { setSessionToken } from '@/store/sessionStore';
+import { endServerSession } from '@/utils/serverSession';
 
-/** Signs out on the phone even if the request fails; the server session then expires unused. */
+/** Signs out on the phone even if the server is unreachable. */
 export function useSignOut(): () => Promise<void> {
   const api = useApi();
   return async () => {
-    await Promise.allSettled([api.POST('/auth/signout')]);
+    await endServerSession(api);
     setSessionToken(null);
   };
 }

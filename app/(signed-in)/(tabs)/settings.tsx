@@ -1,38 +1,40 @@
-import Scale from 'lucide-react-native/icons/scale';
+import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PickerRow } from '@/components/settings/PickerRow';
-import { Button } from '@/components/ui/Button';
-import { RowGroup } from '@/components/ui/RowGroup';
+import { View } from 'react-native';
+import { ProfileCard } from '@/components/account/ProfileCard';
+import { SignOutButton } from '@/components/auth/SignOutButton';
+import { QueryContent } from '@/components/query/QueryContent';
+import { NotificationSettings } from '@/components/settings/NotificationSettings';
+import { PreferenceSettings } from '@/components/settings/PreferenceSettings';
+import { SettingsLinks } from '@/components/settings/SettingsLinks';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { useSignOut } from '@/hooks/useSignOut';
-import { updateSettings, useSettingsStore } from '@/store/settingsStore';
-
-const STOCK_UNITS = ['m3', 't'] as const;
+import { Text } from '@/components/ui/Text';
+import { useAccount } from '@/hooks/useAccount';
 
 export default function SettingsRoute(): ReactNode {
   const { t } = useTranslation();
-  const settings = useSettingsStore();
-  const signOut = useSignOut();
+  const accountQuery = useAccount();
 
   return (
     <Screen variant="tab" title={t('common.tabs.settings')}>
-      <ScrollContent>
-        <RowGroup>
-          <PickerRow
-            icon={Scale}
-            title={t('settings.stockUnit.title')}
-            options={STOCK_UNITS.map((value) => ({
-              value,
-              label: t(`settings.stockUnit.${value}`),
-            }))}
-            selectedValue={settings.stockUnit}
-            onSelect={(stockUnit) => updateSettings({ stockUnit })}
-          />
-        </RowGroup>
-        <Button label={t('auth.signOut')} variant="plainDestructive" onPress={signOut} />
-      </ScrollContent>
+      <QueryContent query={accountQuery} skeletonHeights={[92, 192, 192]}>
+        {(account) => (
+          <ScrollContent>
+            <ProfileCard account={account} />
+            <SettingsLinks />
+            <NotificationSettings />
+            <PreferenceSettings />
+            <View className="mt-1 rounded-card bg-card py-1">
+              <SignOutButton variant="plainDestructive" />
+            </View>
+            <Text variant="caption" color="muted" className="text-center">
+              {t('settings.version', { version: Constants.expoConfig?.version })}
+            </Text>
+          </ScrollContent>
+        )}
+      </QueryContent>
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import inputLimits from '@/api/inputLimits.json';
@@ -10,6 +11,7 @@ import { useApiMutation } from '@/hooks/useApiMutation';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { setSessionToken } from '@/store/sessionStore';
+import { ForgotPasswordButton } from './ForgotPasswordButton';
 
 export function SignInForm(): ReactNode {
   const { t } = useTranslation();
@@ -28,6 +30,7 @@ export function SignInForm(): ReactNode {
       setSessionToken(token);
     },
   });
+  const email = useWatch({ control: form.control, name: 'email' });
 
   return (
     <>
@@ -39,6 +42,7 @@ export function SignInForm(): ReactNode {
         autoComplete="current-password"
       />
       <SubmitButton form={form} label={t('auth.signIn')} />
+      <ForgotPasswordButton email={email} />
     </>
   );
 }

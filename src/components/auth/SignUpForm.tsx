@@ -1,4 +1,3 @@
-import { getCalendars } from 'expo-localization';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -6,12 +5,14 @@ import inputLimits from '@/api/inputLimits.json';
 import type { RequestBody } from '@/api/types';
 import { EmailField } from '@/components/forms/EmailField';
 import { Form } from '@/components/forms/Form';
-import { PasswordField } from '@/components/forms/PasswordField';
-import { TextField } from '@/components/forms/TextField';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { setSessionToken } from '@/store/sessionStore';
+import { getPhoneTimeZone } from '@/utils/timeZones';
+import { CompanyNameField } from './CompanyNameField';
+import { NewPasswordField } from './NewPasswordField';
+import { PersonNameField } from './PersonNameField';
 
 const LIMITS = inputLimits.signUp;
 
@@ -31,39 +32,17 @@ export function SignUpForm(): ReactNode {
     defaultValues: { company_name: '', name: '', email: '', password: '' },
     fieldsByErrorCode: { email_taken: 'email' },
     async onSubmit(values) {
-      const timeZone = getCalendars()[0].timeZone ?? undefined;
-      const { token } = await signUp.mutateAsync({ ...values, time_zone: timeZone });
+      const { token } = await signUp.mutateAsync({ ...values, time_zone: getPhoneTimeZone() });
       setSessionToken(token);
     },
   });
 
   return (
     <Form form={form} submitLabel={t('auth.createCompanySubmit')}>
-      <TextField
-        form={form}
-        name="company_name"
-        label={t('auth.companyName')}
-        autoComplete="organization"
-        autoCapitalize="words"
-        nextField="name"
-      />
-      <TextField
-        form={form}
-        name="name"
-        label={t('auth.yourName')}
-        hint={t('auth.yourNameHint')}
-        autoComplete="name"
-        autoCapitalize="words"
-        nextField="email"
-      />
+      <CompanyNameField form={form} name="company_name" nextField="name" />
+      <PersonNameField form={form} name="name" nextField="email" />
       <EmailField form={form} name="email" label={t('auth.email')} nextField="password" />
-      <PasswordField
-        form={form}
-        name="password"
-        label={t('auth.password')}
-        hint={t('auth.passwordHint', { count: LIMITS.password.minLength })}
-        autoComplete="new-password"
-      />
+      <NewPasswordField form={form} name="password" label={t('auth.password')} />
     </Form>
   );
 }
