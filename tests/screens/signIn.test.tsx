@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { fillFields, pressControl, waitForRequest } from '../support/actions';
 import { advanceTime, api, renderApp, services } from '../support/renderApp';
+import { stallRequests } from '../support/stallRequests';
 
 beforeEach(() => {
   services.storedToken = null;
@@ -10,15 +11,6 @@ async function submitSignIn() {
   renderApp();
   await fillFields({ Email: ' owner@company.example ', Password: 'correct horse' });
   await pressControl('Sign in');
-}
-
-function stallRequests() {
-  services.fetch = jest.fn(
-    (_url, { signal }) =>
-      new Promise((_resolve, reject) =>
-        signal.addEventListener('abort', () => reject(new Error('Cancelled'))),
-      ),
-  );
 }
 
 describe('sign in', () => {
@@ -48,17 +40,17 @@ describe('sign in', () => {
   });
 
   it('ignores a second press while the request is in progress', async () => {
-    stallRequests();
+    const stalledFetch = stallRequests('/auth/signin');
     await submitSignIn();
     await screen.findByRole('button', { name: 'Sign in', busy: true });
 
     await pressControl('Sign in');
 
-    expect(services.fetch).toHaveBeenCalledTimes(1);
+    expect(stalledFetch).toHaveBeenCalledTimes(1);
   });
 
   it('times out after 15 s', async () => {
-    stallRequests();
+    stallRequests('/auth/signin');
     await submitSignIn();
 
     await advanceTime(15_000);
@@ -96,5 +88,53 @@ describe('sign up', () => {
     await submitSignUp('correct horse');
 
     expect(await screen.findByText(/already has an account/)).toBeOnTheScreen();
+  });
+});
+
+describe('password reset', () => {
+  async function requestResetCode() {
+    renderApp();
+    await fillFields({ Email: 'owner+fleet@company.example' });
+    await pressControl('Forgot password?');
+    await pressControl('Send code');
+  }
+
+  async function submitResetCode(code) {
+    await requestResetCode();
+    await fillFields({ 'Code from the email': code, 'New password': 'correct horse' });
+    await pressControl('Save and sign in');
+  }
+
+  it('sends the email from Sign in with the digits of the code', async () => {
+    await submitResetCode(' 0123-4567 ');
+
+    expect((await waitForRequest('resetPassword')).body).toEqual({
+      email: 'owner+fleet@company.example',
+      reset_code: '01234567',
+      new_password: 'correct horse',
+    });
+  });
+
+  it('names the length of an incomplete code', async () => {
+    await submitResetCode('0123456');
+
+    expect(await screen.findByText('Enter the 8 digits from the email.')).toBeOnTheScreen();
+  });
+
+  it('requests a new code', async () => {
+    await requestResetCode();
+
+    await pressControl('Send a new code');
+
+    await screen.findByText(/New code sent/);
+    expect(api.listRequests('requestPasswordReset')).toHaveLength(2);
+  });
+
+  it('says when the server has no email sender', async () => {
+    api.failOperation('requestPasswordReset', { status: 409, code: 'email_unavailable' });
+
+    await requestResetCode();
+
+    expect(await screen.findByRole('alert', { name: /can’t send email/ })).toBeOnTheScreen();
   });
 });
