@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { withId } from '@/api/client';
+import type { Schema } from '@/api/types';
+import { Form } from '@/components/forms/Form';
+import { useBunkerForm } from '@/hooks/useBunkerForm';
+import { useBunkerSessionMutation } from '@/hooks/useBunkerSessionMutation';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useFormatter } from '@/hooks/useFormatter';
+import { MS_PER_MINUTE } from '@/utils/time';
+import { CollapsedNoteFields } from './CollapsedNoteFields';
+import { DeclarationFields } from './DeclarationFields';
+import { DeclarationPreview } from './DeclarationPreview';
+import { getVesselDefaults } from './defaultValues';
+import { PeriodFields } from './PeriodFields';
+import { PortField } from './PortField';
+import { TanksField } from './TanksField';
+
+type PastSessionFormProps = { vessel: Schema<'Dashboard'> };
+
+export function PastSessionForm({ vessel }: PastSessionFormProps): ReactNode {
+  const { t } = useTranslation();
+  const { stockUnit, toWallClock, toTimestamp } = useFormatter();
+  const today = toWallClock(useCurrentTime(MS_PER_MINUTE)).date;
+  const recordSession = useBunkerSessionMutation((api, body: Schema<'PastBunkerSession'>) =>
+    api.POST('/vessels/{id}/bunker-sessions/past', { ...withId(vessel.id), body }),
+  );
+  const form = useBunkerForm({
+    defaultValues: { ...getVesselDefaults(vessel, stockUnit), start_date: today, end_date: today },
+    requiresPeriod: true,
+    async onSubmit({ tankIds, declaration, note, period }) {
+      const { id } = await recordSession.mutateAsync({
+        ...declaration,
+        ...note,
+        tank_ids: tankIds,
+        started_at: toTimestamp({ date: period.start_date, time: period.started_at }),
+        ended_at: toTimestamp({ date: period.end_date, time: period.ended_at }),
+      });
+      router.replace(`/bunker-sessions/${id}`);
+    },
+  });
+
+  // The period is next to the submit button, because an error cannot move the focus to a picker.
+  return (
+    <Form form={form} submitLabel={t('bunkering.past.submit')}>
+      <TanksField form={form} tanks={vessel.tanks} />
+      <PortField form={form} vesselId={vessel.id} />
+      <DeclarationFields form={form} fuelType={vessel.fuel_type} />
+      <DeclarationPreview form={form} vesselId={vessel.id} />
+      <CollapsedNoteFields form={form} />
+      <PeriodFields form={form} maximumDate={today} />
+    </Form>
+  );
+}
