@@ -4,6 +4,7 @@ import { Rect, Text as SvgText } from 'react-native-svg';
 import { useColors } from '@/theme/ThemeContext';
 import { AXIS_FONT_SIZE, estimateLabelWidth, PLOT_BOTTOM, PLOT_TOP } from './chartLayout';
 
+const MIN_WIDTH = 2;
 const MIN_LABELLED_WIDTH = 16;
 
 type GapBandProps = { left: number; right: number };
@@ -13,7 +14,7 @@ export function GapBand({ left, right }: GapBandProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const label = t('common.noData');
-  const width = Math.max(1, right - left);
+  const width = Math.max(MIN_WIDTH, right - left);
   const [centerX, centerY] = [left + width / 2, (PLOT_TOP + PLOT_BOTTOM) / 2];
   const rotationDeg = width > estimateLabelWidth(label) + MIN_LABELLED_WIDTH ? 0 : -90;
 

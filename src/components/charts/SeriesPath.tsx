@@ -1,9 +1,12 @@
 import { area, line } from 'd3-shape';
 import { useId, type ReactNode } from 'react';
-import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import type { FillColor } from '@/components/ui/colorClasses';
 import { useColors } from '@/theme/ThemeContext';
+import { findIndexRanges } from '@/utils/indexRanges';
 import { PLOT_BOTTOM, type LinearScale } from './chartLayout';
+
+const DENSE_POINT_COUNT = 120;
 
 /** A null value breaks the line. */
 export type SeriesPoint = { timestampMs: number; value: number | null };
@@ -22,6 +25,10 @@ export function SeriesPath({ series, timeScale, valueScale }: SeriesPathProps): 
   const getX = (point: SeriesPoint): number => timeScale(point.timestampMs);
   const getY = (point: SeriesPoint): number => valueScale(point.value ?? 0);
   const hasValue = (point: SeriesPoint): boolean => point.value !== null;
+  // A point without a neighbour has no line segment to show it.
+  const isolatedPoints = findIndexRanges(series.points, hasValue)
+    .filter(({ startIndex, endIndex }) => endIndex - startIndex === 1)
+    .flatMap(({ startIndex, endIndex }) => series.points.slice(startIndex, endIndex));
 
   return (
     <>
@@ -41,11 +48,14 @@ export function SeriesPath({ series, timeScale, valueScale }: SeriesPathProps): 
         d={line(getX, getY).defined(hasValue)(series.points) ?? ''}
         fill="none"
         stroke={color}
-        strokeWidth={2}
+        strokeWidth={series.points.length > DENSE_POINT_COUNT ? 1.5 : 2}
         strokeLinejoin="round"
         strokeLinecap="round"
         strokeDasharray={series.appearance === 'dashed' ? '4 5' : undefined}
       />
+      {isolatedPoints.map((point) => (
+        <Circle key={point.timestampMs} cx={getX(point)} cy={getY(point)} r={2.5} fill={color} />
+      ))}
     </>
   );
 }

@@ -2,24 +2,25 @@ import { least } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Circle, Line, Text as SvgText } from 'react-native-svg';
+import { Circle } from 'react-native-svg';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useColors } from '@/theme/ThemeContext';
 import { createTimeTicks } from '@/utils/timeTicks';
+import { ChartCursor } from './ChartCursor';
 import { ChartFrame } from './ChartFrame';
-import { AXIS_FONT_SIZE, createValueAxis, PLOT_BOTTOM, PLOT_TOP } from './chartLayout';
-import { ChartTooltip } from './ChartTooltip';
+import { createValueAxis, PLOT_RIGHT_MARGIN } from './chartLayout';
 import { GapBand } from './GapBand';
+import { ReferenceLine } from './ReferenceLine';
 import { SeriesPath, type Series } from './SeriesPath';
 
-const MIN_TICK_SPACING = 56;
+const TIME_TICK_COUNT = 5;
 
 type TimeSpan = { startMs: number; endMs: number };
 
 type TimeSeriesChartProps = TimeSpan & {
   /** Spoken in place of the chart. */
   summary: string;
-  /** Values are in the displayed unit. Several series share their timestamps. */
+  /** Values are in the displayed unit. The cursor lists the series that have a point at its time. */
   series: Series[];
   formatValue: (value: number) => string;
   /** A value that the axis must include, such as 0 for a flow. */
@@ -44,7 +45,6 @@ export function TimeSeriesChart({
   const colors = useColors();
   const formatter = useFormatter();
   const [width, setWidth] = useState(0);
-  const [touchedX, setTouchedX] = useState<number | null>(null);
 
   const allPoints = series.flatMap(({ points }) => points);
   const values = [...allPoints.map(({ value }) => value), baseline, referenceLine?.value];
@@ -53,25 +53,31 @@ export function TimeSeriesChart({
     formatter.formatNumber,
   );
   const { scale: valueScale, plotLeft } = valueAxis;
-  const timeScale = scaleLinear([startMs, endMs], [plotLeft, width - 1]).clamp(true);
-  const maxTickCount = Math.max(2, Math.floor((width - plotLeft) / MIN_TICK_SPACING));
-  const timeTicks = createTimeTicks(startMs, endMs, maxTickCount, formatter);
+  const plotRight = width - PLOT_RIGHT_MARGIN;
+  const timeScale = scaleLinear([startMs, endMs], [plotLeft, plotRight]).clamp(true);
+  const timeTicks = createTimeTicks(startMs, endMs, TIME_TICK_COUNT, formatter);
 
-  const cursorMs =
-    touchedX === null
-      ? undefined
-      : least(allPoints, (point) => Math.abs(timeScale(point.timestampMs) - touchedX))?.timestampMs;
-  const tooltip = cursorMs !== undefined && (
-    <ChartTooltip
-      x={timeScale(cursorMs)}
-      chartWidth={width}
-      title={formatter.formatDayAndTime(cursorMs)}
-      rows={series.map(({ color, points }) => {
-        const value = points.find((point) => point.timestampMs === cursorMs)?.value ?? null;
-        return { color, text: value === null ? t('common.noData') : formatValue(value) };
-      })}
-    />
-  );
+  function renderCursor(touchedX: number): ReactNode {
+    const touchedMs = timeScale.invert(touchedX);
+    const cursorMs = least(allPoints, (point) =>
+      Math.abs(point.timestampMs - touchedMs),
+    )?.timestampMs;
+    if (cursorMs === undefined) return null;
+
+    const rows = series.flatMap(({ color, points }) => {
+      const value = points.find((point) => point.timestampMs === cursorMs)?.value;
+      if (value === undefined) return [];
+      return { color, text: value === null ? t('common.noData') : formatValue(value) };
+    });
+    return (
+      <ChartCursor
+        x={timeScale(cursorMs)}
+        chartWidth={width}
+        title={formatter.formatDayAndTime(cursorMs)}
+        rows={rows}
+      />
+    );
+  }
 
   return (
     <ChartFrame
@@ -82,9 +88,8 @@ export function TimeSeriesChart({
         x: timeScale(timestampMs),
         label,
       }))}
-      tooltip={tooltip}
+      renderCursor={renderCursor}
       onWidthChange={setWidth}
-      onTouch={setTouchedX}
     >
       {gaps.map((gap) => (
         <GapBand key={gap.startMs} left={timeScale(gap.startMs)} right={timeScale(gap.endMs)} />
@@ -93,45 +98,24 @@ export function TimeSeriesChart({
         <SeriesPath key={index} series={oneSeries} timeScale={timeScale} valueScale={valueScale} />
       ))}
       {referenceLine && (
-        <>
-          <Line
-            x1={plotLeft}
-            x2={width}
-            y1={valueScale(referenceLine.value)}
-            y2={valueScale(referenceLine.value)}
-            stroke={colors.muted}
-            strokeDasharray="4 4"
-          />
-          <SvgText
-            x={plotLeft + 2}
-            y={valueScale(referenceLine.value) + 14}
-            fontSize={AXIS_FONT_SIZE}
-            fill={colors.muted}
-          >
-            {referenceLine.label}
-          </SvgText>
-        </>
+        <ReferenceLine
+          left={plotLeft}
+          right={plotRight}
+          y={valueScale(referenceLine.value)}
+          label={referenceLine.label}
+        />
       )}
       {warningMarkers.map(({ timestampMs, value }, index) => (
         <Circle
           key={index}
           cx={timeScale(timestampMs)}
           cy={valueScale(value)}
-          r={5.5}
+          r={5}
           fill={colors.warning}
           stroke={colors.card}
           strokeWidth={2}
         />
       ))}
-      {cursorMs !== undefined && (
-        <Line
-          x1={timeScale(cursorMs)}
-          x2={timeScale(cursorMs)}
-          y1={PLOT_TOP}
-          y2={PLOT_BOTTOM}
-          stroke={colors.foreground}
-        />
-      )}
     </ChartFrame>
   );
 }

@@ -1,9 +1,12 @@
+import { pairs } from 'd3-array';
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
 import { countDecimals, type QuantityFormatter } from '@/utils/quantityFormat';
 
 export const CHART_HEIGHT = 208;
 export const PLOT_TOP = 10;
 export const PLOT_BOTTOM = CHART_HEIGHT - 24;
+/** Leaves room for a marker on the last point. */
+export const PLOT_RIGHT_MARGIN = 5;
 export const AXIS_FONT_SIZE = 11;
 
 const VALUE_TICK_COUNT = 4;
@@ -11,6 +14,8 @@ const AXIS_CHARACTER_WIDTH = 6.6;
 const AXIS_LABEL_GAP = 10;
 
 export type LinearScale = ScaleLinear<number, number>;
+
+export type HorizontalTick = { x: number; label: string };
 
 export type ValueAxis = {
   scale: LinearScale;
@@ -38,4 +43,27 @@ export function createValueAxis(
 
 export function estimateLabelWidth(label: string): number {
   return label.length * AXIS_CHARACTER_WIDTH;
+}
+
+/**
+ * Moves labels inside `chartWidth` and keeps every nth one, counted from the last, for the smallest
+ * n at which none overlap.
+ */
+export function fitHorizontalTicks(ticks: HorizontalTick[], chartWidth: number): HorizontalTick[] {
+  const clampedTicks = ticks.map(({ x, label }) => {
+    const halfWidth = estimateLabelWidth(label) / 2;
+    return { x: Math.min(chartWidth - halfWidth, Math.max(halfWidth, x)), label };
+  });
+  for (let stride = 1; stride < ticks.length; stride += 1) {
+    const keptTicks = clampedTicks.filter(
+      (_tick, index) => (ticks.length - 1 - index) % stride === 0,
+    );
+    if (!pairs(keptTicks).some(([left, right]) => hasLabelOverlap(left, right))) return keptTicks;
+  }
+  return clampedTicks.slice(-1);
+}
+
+function hasLabelOverlap(left: HorizontalTick, right: HorizontalTick): boolean {
+  const meanLabelWidth = (estimateLabelWidth(left.label) + estimateLabelWidth(right.label)) / 2;
+  return right.x - left.x < meanLabelWidth + AXIS_LABEL_GAP;
 }
