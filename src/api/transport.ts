@@ -1,6 +1,7 @@
 import type { HttpFetch } from '@/services/services';
 import { markOffline, markOnline } from '@/store/connectivityStore';
 import { setSessionToken, useSessionStore } from '@/store/sessionStore';
+import { ensureByteOrderMark } from '@/utils/byteOrderMark';
 import { ApiError, hasErrorCode, isConnectionError } from './ApiError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -71,5 +72,13 @@ async function bufferResponse(
   if (contentType.startsWith('application/problem+json')) throw new ApiError(json.code, json);
   // Any other failure or content type comes from a proxy or a captive portal.
   if (status >= 300 || !contentType.startsWith(acceptedType)) throw new ApiError('unreachable');
+  if (acceptedType === 'text/csv' && !isCompleteCsv(text, headers))
+    throw new ApiError('unreachable');
   return new Response(text, { status, headers });
+}
+
+/** A truncated CSV still parses, so its size is compared with the byte count that the server sent. */
+function isCompleteCsv(text: string, headers: Headers): boolean {
+  const byteCount = new TextEncoder().encode(ensureByteOrderMark(text)).length;
+  return byteCount === Number(headers.get('X-Uncompressed-Length'));
 }

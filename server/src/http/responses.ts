@@ -24,10 +24,18 @@ export const emptyResponse: ResponseDefinition<void> = {
   send: (response) => response.end(),
 };
 
+/**
+ * A CSV that is truncated at a row boundary still parses, and compression removes Content-Length,
+ * so X-Uncompressed-Length states the byte count that a client must receive.
+ */
 export const csvResponse: ResponseDefinition<{ fileName: string; content: string }> = {
   status: 200,
   content: { mediaType: 'text/csv', schema: z.string() },
-  send: (response, { fileName, content }) => response.attachment(fileName).send(content),
+  send: (response, { fileName, content }) =>
+    response
+      .attachment(fileName)
+      .set('X-Uncompressed-Length', String(Buffer.byteLength(content)))
+      .send(content),
 };
 
 export const htmlResponse: ResponseDefinition<string> = {
