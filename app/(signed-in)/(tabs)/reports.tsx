@@ -1,0 +1,67 @@
+import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EmptyFleet } from '@/components/fleet/EmptyFleet';
+import { QueryContent } from '@/components/query/QueryContent';
+import { FleetReport } from '@/components/reports/FleetReport';
+import { PeriodPicker } from '@/components/reports/PeriodPicker';
+import { VesselPickerButton } from '@/components/reports/VesselPickerButton';
+import { VesselReport } from '@/components/reports/VesselReport';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { useFleet } from '@/hooks/useFleet';
+import { useFormatter } from '@/hooks/useFormatter';
+import { usePeriodSelection } from '@/hooks/usePeriodSelection';
+import { useReportExport } from '@/hooks/useReportExport';
+import { useReportVessel } from '@/hooks/useReportVessel';
+
+export default function ReportsRoute(): ReactNode {
+  const { t } = useTranslation();
+  const { timeZone } = useFormatter();
+  const fleetQuery = useFleet();
+  const vessels = fleetQuery.data?.items ?? [];
+  const hasVessels = vessels.length > 0;
+  const vessel = useReportVessel(vessels);
+  const selection = usePeriodSelection();
+  const reportExport = useReportExport(vessel, selection.calendarPeriod);
+
+  return (
+    <Screen
+      variant="tab"
+      title={t('common.tabs.reports')}
+      subtitle={t('reports.timeZone', { timeZone: timeZone.replaceAll('_', ' ') })}
+      action={
+        hasVessels && (
+          <IconButton
+            icon={Share}
+            label={t('reports.export')}
+            isLoading={reportExport.isPending}
+            onPress={reportExport.mutate}
+          />
+        )
+      }
+    >
+      {hasVessels ? (
+        <View className="flex-1 gap-1">
+          <View className="gap-3 px-4">
+            <VesselPickerButton
+              name={vessel?.name ?? t('reports.allVessels')}
+              isClearable={vessel !== null && vessels.length > 1}
+            />
+            <PeriodPicker selection={selection} />
+          </View>
+          {vessel ? (
+            <VesselReport vessel={vessel} selection={selection} />
+          ) : (
+            <FleetReport vessels={vessels} selection={selection} />
+          )}
+        </View>
+      ) : (
+        <QueryContent query={fleetQuery} skeletonHeights={[100, 200, 300]}>
+          {() => <EmptyFleet onRefresh={fleetQuery.refetch} />}
+        </QueryContent>
+      )}
+    </Screen>
+  );
+}
