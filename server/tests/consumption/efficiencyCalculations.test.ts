@@ -52,6 +52,19 @@ describe('interpolateLitresPerNm', () => {
   ])('between bands at 8 and 12 kn gives for %d kn: %s', (speedKn, expectedLitresPerNm) => {
     expect(interpolateLitresPerNm(bands, speedKn)).toBe(expectedLitresPerNm);
   });
+
+  it.each([
+    [4, 84],
+    [9, null],
+    [9.9, 65],
+  ])('between distant bands at 4 and 10 kn gives for %d kn: %s', (speedKn, expectedLitresPerNm) => {
+    const distantBands = buildBands(
+      { speedKn: 4, litresPerNm: 84 },
+      { speedKn: 10, litresPerNm: 65 },
+    );
+
+    expect(interpolateLitresPerNm(distantBands, speedKn)).toBe(expectedLitresPerNm);
+  });
 });
 
 describe('estimateSlowdown', () => {

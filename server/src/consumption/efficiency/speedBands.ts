@@ -7,7 +7,13 @@ const MIN_BAND_DURATION_H = 2;
 /** Below this a vessel is working or holding position, and litres per mile mean nothing. */
 const MIN_BAND_SPEED_KN = 3;
 
-/** A speed this close to the slowest or fastest band, as a fraction, counts as that band's. */
+/**
+ * Auxiliary load makes litres per mile fall and then rise with speed, so a line between bands that
+ * are further apart than this can slope the wrong way.
+ */
+const MAX_INTERPOLATION_SPAN_KN = 4.5;
+
+/** Without interpolation, a speed this close to a band, as a fraction, counts as that band's. */
 const SAME_SPEED_TOLERANCE = 0.02;
 
 /** A stretch at a steady speed in which every engine's flow was measured. */
@@ -35,16 +41,17 @@ function buildSpeedBand(runs: SteadyRun[]): SpeedBand {
   };
 }
 
-/** Interpolates between the bands on either side of `speedKn`. Null outside the measured speeds. */
+/** Interpolates between the bands on either side of `speedKn`. Null for an unmeasured speed. */
 export function interpolateLitresPerNm(bands: SpeedBand[], speedKn: number): number | null {
   const slower = bands.findLast((band) => band.speed_kn <= speedKn);
   const faster = bands.find((band) => band.speed_kn > speedKn);
-  if (slower && faster) {
+  if (slower && faster && faster.speed_kn - slower.speed_kn <= MAX_INTERPOLATION_SPAN_KN) {
     const fraction = (speedKn - slower.speed_kn) / (faster.speed_kn - slower.speed_kn);
     return slower.l_per_nm + (faster.l_per_nm - slower.l_per_nm) * fraction;
   }
 
-  const nearest = slower ?? faster;
-  const isSameSpeed = nearest && Math.abs(speedKn / nearest.speed_kn - 1) <= SAME_SPEED_TOLERANCE;
-  return isSameSpeed ? nearest.l_per_nm : null;
+  const sameSpeedBand = [slower, faster].find(
+    (band) => band && Math.abs(speedKn / band.speed_kn - 1) <= SAME_SPEED_TOLERANCE,
+  );
+  return sameSpeedBand?.l_per_nm ?? null;
 }
