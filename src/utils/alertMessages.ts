@@ -1,11 +1,11 @@
 import type { TFunction } from 'i18next';
 import type { Schema } from '@/api/types';
+import { countSharedDecimals, getSessionDensity } from './bunkerQuantities';
 import { MIN_DIFFERENCE, roundDistinctly } from './distinctRounding';
 import { countDecimals, type QuantityFormatter, type Unit } from './quantityFormat';
 import type { TimeFormatter } from './timeFormat';
 
 const MISMATCH_TOLERANCE_PCT = 0.5;
-const KG_PER_TONNE = 1000;
 
 export type MessageContext = QuantityFormatter & TimeFormatter & { t: TFunction };
 
@@ -86,13 +86,12 @@ function describeBunkerMismatch(
   { details }: Schema<'BunkerMismatchAlert'>,
   { t, convertStock, formatStock, formatQuantity }: MessageContext,
 ): string {
-  const densityKgM3 = details.tonnes_per_m3 * KG_PER_TONNE;
+  const densityKgM3 = getSessionDensity(details);
   // Every litre or kilogram is shown, so that the two quantities give the stated percentage.
-  const decimals = Math.max(
-    1,
-    countDecimals(convertStock(details.delivered_m3, densityKgM3)),
-    countDecimals(convertStock(details.declared_m3, densityKgM3)),
-  );
+  const decimals = countSharedDecimals([
+    convertStock(details.delivered_m3, densityKgM3),
+    convertStock(details.declared_m3, densityKgM3),
+  ]);
   const delivery = {
     delivered: formatStock(details.delivered_m3, densityKgM3, decimals).text,
     declared: formatStock(details.declared_m3, densityKgM3, decimals).text,

@@ -30,7 +30,7 @@ export function describeServiceSchedule(
   if (remainingH < 0) return t('maintenance.service.overdue', duration);
 
   const remaining = t('maintenance.service.remaining', duration);
-  return remainingH === 0 ? remaining : `${remaining} ${describeForecast(engine, context)}`;
+  return remainingH === 0 ? remaining : `${remaining}\n${describeForecast(engine, context)}`;
 }
 
 function describeForecast(

@@ -32,7 +32,7 @@ export function EmailSettingRow({ account }: EmailSettingRowProps): ReactNode {
       <SwitchRow
         icon={Mail}
         title={t('notifications.email.title')}
-        subtitle={t('notifications.email.description', { email: account.email })}
+        subtitle={t('notifications.email.description')}
         isChecked={isChecked}
         requiresConnection
         onPress={() => updateAccount.mutate({ alert_emails_enabled: !isChecked })}

@@ -1,10 +1,14 @@
+import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { Switch, View } from 'react-native';
-import { useColors } from '@/theme/ThemeContext';
+import { View } from 'react-native';
+import Animated, { ReduceMotion, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { playSelectionHaptic } from '@/utils/haptics';
 import { Row } from './Row';
 import { Touchable, type PressProps } from './Touchable';
+
+const THUMB_TRAVEL = 20;
+const TIMING = { duration: 150, reduceMotion: ReduceMotion.System };
 
 type SwitchRowProps = PressProps & {
   icon: LucideIcon;
@@ -13,7 +17,7 @@ type SwitchRowProps = PressProps & {
   isChecked: boolean;
 };
 
-/** The whole row is the control; the platform's switch only shows its state. */
+/** An on or off setting. The whole row is the control. */
 export function SwitchRow({
   icon,
   title,
@@ -22,7 +26,9 @@ export function SwitchRow({
   onPress,
   ...pressProps
 }: SwitchRowProps): ReactNode {
-  const colors = useColors();
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(isChecked ? THUMB_TRAVEL : 0, TIMING) }],
+  }));
 
   function handlePress(): void {
     playSelectionHaptic();
@@ -30,13 +36,10 @@ export function SwitchRow({
   }
 
   const indicator = (
-    <View aria-hidden style={{ pointerEvents: 'none' }}>
-      <Switch
-        value={isChecked}
-        trackColor={{ true: colors.accent, false: colors.muted }}
-        ios_backgroundColor={colors.muted}
-        thumbColor={colors.card}
-      />
+    <View className={clsx('w-12 rounded-full p-[3px]', isChecked ? 'bg-accent' : 'bg-muted')}>
+      <Animated.View style={thumbStyle}>
+        <View className="size-[22px] rounded-full bg-card" />
+      </Animated.View>
     </View>
   );
 

@@ -1,0 +1,16 @@
+import { router } from 'expo-router';
+import { openAlert } from '@/utils/alertNavigation';
+import { buildAlert } from '../../dev/api/fixtures/alerts';
+
+jest.mock('expo-router', () => ({ router: { push: jest.fn() } }));
+
+it.each([
+  ['bunker_mismatch', '/bunker-sessions/ref-1'],
+  ['fuel_loss', '/fuel-losses/ref-1'],
+  ['flow_spike', '/vessels/vessel-1?tab=consumption'],
+  ['low_fuel', '/vessels/vessel-1?tab=overview'],
+])('opens a %s alert at %s', (kind, expectedPath) => {
+  openAlert(buildAlert({ kind, ref_id: 'ref-1' }));
+
+  expect(router.push).toHaveBeenLastCalledWith(expectedPath);
+});
