@@ -3,11 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BrandMark } from '@/components/auth/BrandMark';
+import { BrandHeader } from '@/components/auth/BrandHeader';
 import { SignInForm } from '@/components/auth/SignInForm';
 import { FormScrollView } from '@/components/forms/FormScrollView';
 import { Button } from '@/components/ui/Button';
-import { Text } from '@/components/ui/Text';
 
 export default function SignInRoute(): ReactNode {
   const { t } = useTranslation();
@@ -16,15 +15,7 @@ export default function SignInRoute(): ReactNode {
   return (
     <View className="flex-1 px-2" style={{ paddingTop: insets.top }}>
       <FormScrollView>
-        <View className="gap-2 pb-3 pt-12">
-          <BrandMark />
-          <Text role="heading" variant="display" className="pt-3">
-            {t('common.appName')}
-          </Text>
-          <Text variant="lead" color="muted">
-            {t('auth.tagline')}
-          </Text>
-        </View>
+        <BrandHeader />
         <SignInForm />
         <View className="grow justify-end gap-1">
           <Button

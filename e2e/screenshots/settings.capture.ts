@@ -22,6 +22,9 @@ test('settings', async ({ page, openApp }) => {
     await page.getByRole('radio', { name: optionName }).click();
   }
   await captureScreen(page, 'settings-indonesian');
+  await getButton(page, 'Anggota dan undangan').click();
+  await getButton(page, 'Undang rekan kerja').click();
+  await captureScreen(page, 'invite-form-indonesian');
 });
 
 test('settings of an offline viewer', async ({ page, context, company, openApp }) => {

@@ -8,11 +8,6 @@ export function getDisplayName({ name, email }: Person): string {
   return name ?? email;
 }
 
-/** Undefined when the email is already the display name. */
-export function getEmailSubtitle({ name, email }: Person): string | undefined {
-  return name === null ? undefined : email;
-}
-
 /** The first letters of the display name's first and last words. */
 export function getInitials(person: Person): string {
   const [firstLetter = '', ...otherLetters] = getDisplayName(person)

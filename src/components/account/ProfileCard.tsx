@@ -5,7 +5,6 @@ import type { Schema } from '@/api/types';
 import { Avatar } from '@/components/team/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { getDisplayName } from '@/utils/team';
 
 type ProfileCardProps = { account: Schema<'Account'> };
 
@@ -17,12 +16,11 @@ export function ProfileCard({ account }: ProfileCardProps): ReactNode {
       <View accessible className="flex-row items-center gap-3">
         <Avatar person={account} variant="profile" />
         <View className="flex-1">
-          <Text variant="headline">{getDisplayName(account)}</Text>
-          {name !== null && (
-            <Text variant="caption" color="muted">
-              {email}
-            </Text>
-          )}
+          <Text variant="headline">{name ?? t('account.unnamed')}</Text>
+
+          <Text variant="caption" color="muted">
+            {email}
+          </Text>
           {role && company && (
             <Text variant="captionStrong" color="accent">
               {`${t(`team.roles.${role}.name`)} · ${company.name}`}

@@ -36,7 +36,10 @@ export function InviteSummary({ invite }: InviteSummaryProps): ReactNode {
       {isInvitedAccount && account.company && (
         <Banner
           tone="warning"
-          message={t('auth.invite.ownCompany', { company: account.company.name })}
+          message={t(
+            account.role === 'owner' ? 'auth.invite.ownCompany' : 'auth.invite.otherCompany',
+            { company: account.company.name },
+          )}
         />
       )}
     </>

@@ -16,7 +16,7 @@ export function PickerRow<Value extends string>({
   const selectedOption = selection.options.find(({ value }) => value === selection.selectedValue);
   return (
     <>
-      <Row icon={icon} title={title} value={selectedOption?.label} onPress={picker.open} />
+      <Row icon={icon} title={title} subtitle={selectedOption?.label} onPress={picker.open} />
       {picker.isOpen && <PickerSheet {...selection} title={title} onClose={picker.close} />}
     </>
   );

@@ -3,12 +3,12 @@ import ShareIcon from 'lucide-react-native/icons/share';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Share } from 'react-native';
+import { Share, View } from 'react-native';
 import type { Schema } from '@/api/types';
 import { Button } from '@/components/ui/Button';
-import { CodeBlock } from '@/components/ui/CodeBlock';
 import { IconTile } from '@/components/ui/IconTile';
 import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/useAccount';
 import { copyToClipboard } from '@/utils/clipboard';
 import { showErrorToast } from '@/utils/toasts';
@@ -37,7 +37,11 @@ export function InviteCodeSheet({
       isDismissible={false}
       onClose={onClose}
     >
-      <CodeBlock text={code} />
+      <View className="rounded-control bg-inset px-2 py-4">
+        <Text selectable variant="figure" className="text-center">
+          {code}
+        </Text>
+      </View>
       <Button label={t('team.code.share')} icon={ShareIcon} onPress={shareInvite} />
       <Button
         label={t('team.code.copy')}

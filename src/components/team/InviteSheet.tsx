@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useDisclosure } from '@/hooks/useDisclosure';
@@ -43,7 +44,11 @@ export function InviteSheet({ invite, onClose }: InviteSheetProps): ReactNode {
     );
   }
   return (
-    <Sheet title={invite.email} message={t('team.invite.resendNote')} onClose={onClose}>
+    <Sheet
+      title={t(invite.is_expired ? 'team.invite.expiredTitle' : 'team.invite.pendingTitle')}
+      message={invite.email}
+      onClose={onClose}
+    >
       <RowGroup variant="plain">
         <ValueRow label={t('team.role')} value={t(`team.roles.${invite.role}.name`)} />
         <ValueRow label={t('team.invite.sentBy')} value={invite.sent_by_name} />
@@ -53,6 +58,9 @@ export function InviteSheet({ invite, onClose }: InviteSheetProps): ReactNode {
           color={invite.is_expired ? 'warning' : 'foreground'}
         />
       </RowGroup>
+      <Text variant="caption" color="muted">
+        {t('team.invite.resendNote')}
+      </Text>
       <View className="gap-1">
         <Button
           label={t('team.invite.resend')}

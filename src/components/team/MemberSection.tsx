@@ -4,7 +4,7 @@ import type { Schema } from '@/api/types';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { useAccount } from '@/hooks/useAccount';
-import { getDisplayName, getEmailSubtitle } from '@/utils/team';
+import { getDisplayName } from '@/utils/team';
 import { Avatar } from './Avatar';
 import { PersonRow } from './PersonRow';
 
@@ -34,7 +34,7 @@ export function MemberSection({ team, role, onSelect }: MemberSectionProps): Rea
             key={member.user_id}
             picture={<Avatar person={member} variant="row" />}
             title={getTitle(member)}
-            subtitle={getEmailSubtitle(member)}
+            subtitle={member.name === null ? undefined : member.email}
             onPress={() => onSelect(member.user_id)}
           />
         ))}

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { useAccount } from '@/hooks/useAccount';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { getDisplayName, getEmailSubtitle, hasSingleOwner } from '@/utils/team';
+import { hasSingleOwner } from '@/utils/team';
 import { RemoveMemberSheet } from './RemoveMemberSheet';
 import { RoleEditor } from './RoleEditor';
 
@@ -23,7 +23,7 @@ export function MemberSheet({ team, member, onClose }: MemberSheetProps): ReactN
     return <RemoveMemberSheet member={member} kind={removalKind} onClose={onClose} />;
   }
   return (
-    <Sheet title={getDisplayName(member)} message={getEmailSubtitle(member)} onClose={onClose}>
+    <Sheet title={member.name ?? t('team.member.unnamed')} message={member.email} onClose={onClose}>
       {isOnlyOwner ? (
         <>
           <Banner tone="muted" icon={Info} message={t('team.member.onlyOwner')} />
