@@ -13,9 +13,10 @@ const environmentSchema = z.object({
 
 export type Config = z.output<typeof environmentSchema> & { PUBLIC_URL: string };
 
-/** Throws one error that lists every invalid variable. */
+/** Throws one error that lists every invalid variable. An empty variable counts as unset. */
 export function parseConfig(environment: Record<string, string | undefined>): Config {
-  const { data, error } = environmentSchema.safeParse(environment);
+  const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value?.trim());
+  const { data, error } = environmentSchema.safeParse(Object.fromEntries(nonEmptyEntries));
   if (error) throw new Error(`Invalid environment:\n${z.prettifyError(error)}`);
 
   const publicUrl = data.PUBLIC_URL ?? `http://localhost:${data.PORT}`;

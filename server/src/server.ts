@@ -1,10 +1,11 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import { createApp } from './app.js';
+import { assertDatabaseMigrated } from './db/migrations.js';
+import { closePool } from './db/pool.js';
 import type { Dependencies } from './dependencies.js';
+import { exitWithError } from './exit.js';
+import { startListener } from './http/listener.js';
 import { startWorker } from './jobs/worker.js';
 
-const IDLE_CONNECTION_CHECK_INTERVAL_MS = 100;
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 
 export type RunningServer = { port: number; stop: () => Promise<void> };
@@ -14,31 +15,28 @@ export async function startServer(
   dependencies: Dependencies,
   app = createApp(dependencies),
 ): Promise<RunningServer> {
-  const { config, logger, pool } = dependencies;
+  const { config, db, logger, pool } = dependencies;
+  await assertDatabaseMigrated(db);
+  // The listener comes first, so that a process that cannot listen locks no job.
+  const listener = await startListener(app, config.HOST, config.PORT);
   const worker = await startWorker(dependencies);
-  const httpServer = app.listen(config.PORT, config.HOST);
-  await once(httpServer, 'listening');
-
-  const { port } = httpServer.address() as AddressInfo;
-  logger.info({ host: config.HOST, port }, 'Server listening');
+  logger.info({ host: config.HOST, port: listener.port }, 'Server listening');
 
   async function stop(): Promise<void> {
-    // `close` leaves open a keep-alive connection that becomes idle after the call.
-    const idleConnectionTimer = setInterval(
-      () => httpServer.closeIdleConnections(),
-      IDLE_CONNECTION_CHECK_INTERVAL_MS,
-    );
-    await Promise.all([once(httpServer.close(), 'close'), worker.stop()]);
-    clearInterval(idleConnectionTimer);
-    await pool.end();
+    const shutdown = Promise.all([listener.close(), worker.stop()]);
+    logger.info('Server stopping');
+    await shutdown;
+    await closePool(pool);
     logger.info('Server stopped');
   }
 
-  return { port, stop };
+  return { port: listener.port, stop };
 }
 
 /** Resolves on SIGINT or SIGTERM. The process then has SHUTDOWN_TIMEOUT_MS to exit by itself. */
 export async function waitForShutdownSignal(): Promise<void> {
   await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
-  setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
+  setTimeout(() => {
+    exitWithError(new Error(`Shutdown did not finish within ${SHUTDOWN_TIMEOUT_MS} ms`));
+  }, SHUTDOWN_TIMEOUT_MS).unref();
 }
