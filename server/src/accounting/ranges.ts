@@ -17,6 +17,14 @@ export function hasOverlap(first: TimeRange, second: TimeRange): boolean {
   return first.startMs < second.endMs && second.startMs < first.endMs;
 }
 
+/** Returns 0 up to the start of the range and 1 from its end. */
+export function calculateElapsedFraction(
+  { startMs, endMs }: TimeRange,
+  timestampMs: number,
+): number {
+  return Math.min(Math.max((timestampMs - startMs) / (endMs - startMs), 0), 1);
+}
+
 /** Returns the time that `ranges` cover as disjoint ranges, in order. */
 export function mergeRanges(ranges: TimeRange[]): TimeRange[] {
   const merged: TimeRange[] = [];

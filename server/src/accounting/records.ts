@@ -1,12 +1,17 @@
 import type { Database } from '../db/database.js';
 import { prepareStatement } from '../db/preparedStatements.js';
+import { MAX_READING_GAP_MS } from '../readings/flow.js';
 import type { TimeRange } from '../readings/timeRanges.js';
 import { toTimeRange } from './ranges.js';
 import type { Transfer } from './transfers/schemas.js';
 
-/** One tank's part in a bunker session. An active one has no end level and ends at Infinity. */
+/**
+ * One tank's part in a bunker session. It starts when its start level was read, at most
+ * MAX_READING_GAP_MS before the session. An active one has no end level and ends at Infinity.
+ */
 export type Delivery = TimeRange & {
   sessionId: string;
+  sessionStartedAt: Date;
   port: string;
   tankId: string;
   startLevelM3: number;
@@ -18,11 +23,15 @@ export type TimedTransfer = Transfer & TimeRange;
 /** The movements of fuel on and off a vessel that its users recorded. */
 export type FuelRecords = { deliveries: Delivery[]; transfers: TimedTransfer[] };
 
+const DELIVERY_START_SQL = `greatest(
+  least(started_at, start_level_ts), started_at - interval '${MAX_READING_GAP_MS} ms'
+)`;
+
 const selectDeliveries = prepareStatement<Delivery>(
   'select_deliveries',
-  `SELECT session_id AS "sessionId", port, tank_id AS "tankId",
+  `SELECT session_id AS "sessionId", started_at AS "sessionStartedAt", port, tank_id AS "tankId",
     start_level_m3 AS "startLevelM3", end_level_m3 AS "endLevelM3",
-    round(date_part('epoch', started_at) * 1000) AS "startMs",
+    round(date_part('epoch', ${DELIVERY_START_SQL}) * 1000) AS "startMs",
     round(date_part('epoch', coalesce(ended_at, 'infinity')) * 1000) AS "endMs"
   FROM bunker_sessions JOIN bunker_session_tanks ON session_id = id
   WHERE vessel_id = $1 AND status != 'cancelled'

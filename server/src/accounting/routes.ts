@@ -2,6 +2,8 @@ import { pageQuerySchema } from '../http/pagination.js';
 import { defineJsonResponse, emptyResponse } from '../http/responses.js';
 import { defineRoute, type Route } from '../http/route.js';
 import { idParamsSchema } from '../http/schemas.js';
+import { fuelLossSchema } from './losses/schemas.js';
+import { getFuelLoss } from './losses/service.js';
 import { newTransferSchema, transferPageSchema, transferSchema } from './transfers/schemas.js';
 import { deleteTransfer, listTransfers, recordTransfer } from './transfers/service.js';
 
@@ -39,5 +41,15 @@ export const accountingRoutes: Route[] = [
     params: idParamsSchema,
     response: emptyResponse,
     handle: ({ db, session, params }) => deleteTransfer(db, session.company.id, params.id),
+  }),
+  defineRoute({
+    operationId: 'getFuelLoss',
+    summary: 'Get the unexplained loss whose id is the ref_id of a fuel_loss alert',
+    method: 'get',
+    path: '/fuel-losses/{id}',
+    access: 'viewer',
+    params: idParamsSchema,
+    response: defineJsonResponse(200, fuelLossSchema),
+    handle: ({ db, session, params, now }) => getFuelLoss(db, session.company.id, params.id, now),
   }),
 ];

@@ -1,11 +1,15 @@
 import { pairs } from 'd3-array';
+import { BUCKET_MS } from '../consumption/rollups/rollup.js';
+
+/** A bucket counts as under way from this `under_way_ms`; a swing at anchor is shorter. */
+export const MIN_UNDER_WAY_MS = BUCKET_MS / 2;
 
 const MIN_TOLERANCE_M3 = 0.3;
 export const GAUGE_ERROR_FRACTION = 0.005;
 /** Trim and heel shift the levels of a moving vessel for hours, which no averaging removes. */
 const UNDER_WAY_GAUGE_ERROR_FRACTION = 0.02;
 const STANDARD_ERROR_COUNT = 4;
-const METER_ERROR_FRACTION = 0.03;
+export const METER_ERROR_FRACTION = 0.03;
 
 type Comparison = {
   capacityM3: number;

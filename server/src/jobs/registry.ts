@@ -1,3 +1,4 @@
+import { accountingJobs } from '../accounting/jobs.js';
 import { alertJobs } from '../alerts/jobs.js';
 import { bunkeringJobs } from '../bunkering/jobs.js';
 import { consumptionJobs } from '../consumption/jobs.js';
@@ -11,6 +12,7 @@ export const jobs: Job[] = [
   ...alertJobs,
   ...bunkeringJobs,
   ...consumptionJobs,
+  ...accountingJobs,
   ...accountJobs,
   ...teamJobs,
 ];

@@ -16,6 +16,7 @@ import type { Sample } from '../../readings/types.js';
 import { LITRES_PER_M3 } from '../../utils/quantities.js';
 import type { TankHistory } from '../equipmentHistory.js';
 import { containsTime } from '../ranges.js';
+import { MIN_UNDER_WAY_MS } from '../tolerance.js';
 import { estimateLevel, type LevelEstimate } from './levelEstimate.js';
 
 /** The readings loaded on each side of a time, whatever the reporting interval. */
@@ -149,5 +150,5 @@ async function isUnderWayAtEitherEnd(db: Database, period: VesselRange): Promise
     .where('resolution', '=', 'bucket')
     .where('start_at', 'in', [new Date(period.startMs), new Date(lastBucketStartMs)])
     .execute();
-  return buckets.some((bucket) => bucket.under_way_ms > BUCKET_MS / 2);
+  return buckets.some((bucket) => bucket.under_way_ms >= MIN_UNDER_WAY_MS);
 }

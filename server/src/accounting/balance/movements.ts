@@ -1,7 +1,8 @@
 import { sum } from 'd3-array';
-import { getDurationMs, intersectRanges, type TimeRange } from '../../readings/timeRanges.js';
+import { MAX_READING_GAP_MS } from '../../readings/flow.js';
+import { intersectRanges, type TimeRange } from '../../readings/timeRanges.js';
 import type { EquipmentHistory } from '../equipmentHistory.js';
-import { hasOverlap, mergeRanges } from '../ranges.js';
+import { calculateElapsedFraction, hasOverlap, mergeRanges, padRange } from '../ranges.js';
 import type { Delivery, FuelRecords, TimedTransfer } from '../records.js';
 import { sumConsumedM3, type Measurements } from './measurements.js';
 
@@ -13,13 +14,20 @@ export function listBunkeringRanges(deliveries: Delivery[], period: TimeRange): 
   return mergeRanges(deliveries).flatMap((range) => intersectRanges(range, period) ?? []);
 }
 
+/** A level is interpolated between readings, so a transfer also affects the levels just outside it. */
+export function padTransfer(range: TimeRange): TimeRange {
+  return padRange(range, MAX_READING_GAP_MS);
+}
+
 /** Returns the time from a transfer's start to each boundary of `period` that it crosses. */
 export function listPartialTransfers(transfers: TimeRange[], period: TimeRange): TimeRange[] {
-  return transfers.flatMap(({ startMs, endMs }) =>
-    [period.startMs, period.endMs]
-      .filter((boundaryMs) => startMs < boundaryMs && boundaryMs < endMs)
-      .map((boundaryMs) => ({ startMs, endMs: boundaryMs })),
-  );
+  return transfers
+    .map(padTransfer)
+    .flatMap(({ startMs, endMs }) =>
+      [period.startMs, period.endMs]
+        .filter((boundaryMs) => startMs < boundaryMs && boundaryMs < endMs)
+        .map((boundaryMs) => ({ startMs, endMs: boundaryMs })),
+    );
 }
 
 /** Returns null when a bunker session crosses a boundary at which its tank has no level. */
@@ -66,12 +74,13 @@ function measureTransferredByM3(
   transfer: TimedTransfer,
   timestampMs: number,
 ): number {
-  if (timestampMs <= transfer.startMs) return 0;
-  if (timestampMs >= transfer.endMs) return transfer.volume_m3;
+  const { startMs, endMs } = padTransfer(transfer);
+  if (timestampMs <= startMs) return 0;
+  if (timestampMs >= endMs) return transfer.volume_m3;
 
-  const part = { startMs: transfer.startMs, endMs: timestampMs };
+  const part = { startMs, endMs: timestampMs };
   const riseM3 = measureStockRiseM3(input, part);
-  if (riseM3 === null) return (transfer.volume_m3 * getDurationMs(part)) / getDurationMs(transfer);
+  if (riseM3 === null) return transfer.volume_m3 * calculateElapsedFraction(transfer, timestampMs);
 
   const outflowM3 = -riseM3 - sumConsumedM3(input.getFlows(part));
   return Math.min(Math.max(outflowM3, 0), transfer.volume_m3);

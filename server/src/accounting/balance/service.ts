@@ -2,11 +2,12 @@ import type { Database } from '../../db/database.js';
 import { MAX_READING_GAP_MS } from '../../readings/flow.js';
 import type { TimeRange } from '../../readings/timeRanges.js';
 import { loadEquipmentHistory, type EquipmentHistory } from '../equipmentHistory.js';
+import { listUnexplainedLosses } from '../losses/service.js';
 import { loadFuelRecords } from '../records.js';
 import { filterSensorFailures } from '../sensorFailure.js';
 import { calculateBalance, createUnknownResult } from './calculation.js';
 import { loadMeasurements } from './measurements.js';
-import { listBunkeringRanges, listPartialTransfers } from './movements.js';
+import { listBunkeringRanges, listPartialTransfers, padTransfer } from './movements.js';
 import type { BalanceReason, StockBalance } from './schemas.js';
 import { listTankStocks, type TankStock } from './stock.js';
 
@@ -19,7 +20,10 @@ export async function getStockBalance(
 ): Promise<StockBalance> {
   const equipment = await loadEquipmentHistory(db, vesselId);
   const period = { vesselId, startMs: range.startMs, endMs: findClosingMs(equipment, range, now) };
-  const [records, losses] = await Promise.all([loadFuelRecords(db, vesselId, period), []]);
+  const [records, losses] = await Promise.all([
+    loadFuelRecords(db, vesselId, padTransfer(period)),
+    listUnexplainedLosses(db, vesselId, period),
+  ]);
 
   const recordRanges = [
     ...listBunkeringRanges(records.deliveries, period),
