@@ -15,7 +15,7 @@ export function SlowdownFigures({ slowdown }: SlowdownFiguresProps): ReactNode {
   const color = outcome === 'saved' ? 'success' : 'foreground';
 
   return (
-    <FigureGrid minColumnWidth={84}>
+    <FigureGrid>
       <Figure
         label={t(`consumption.speed.${outcome}Fuel`)}
         quantity={formatFigure('fuel_l', Math.abs(slowdown.saved_fuel_l), formatter)}

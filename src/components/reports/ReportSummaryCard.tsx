@@ -45,9 +45,11 @@ export function ReportSummaryCard({ summary, comparison }: ReportSummaryCardProp
   return (
     <Card>
       {(summary.is_in_progress || isPartialCoverage(summary.coverage_pct)) && (
-        <View className="-my-2.5 min-h-11 flex-row flex-wrap items-center gap-x-2">
+        <View className="-my-2.5 flex-row flex-wrap items-center gap-x-2">
           {summary.is_in_progress && (
-            <Badge tone="accent" icon={Clock} label={t('reports.inProgress')} />
+            <View className="min-h-11 justify-center">
+              <Badge tone="accent" icon={Clock} label={t('reports.inProgress')} />
+            </View>
           )}
           <CoverageBadge coveragePct={summary.coverage_pct} />
         </View>
