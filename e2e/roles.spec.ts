@@ -1,3 +1,4 @@
+import { startSession } from './support/bunkering';
 import { buildFlow, buildHours, buildLevel, buildPosition, getMinutesAgo } from './support/company';
 import { changeRole, getSheetButton, removeMember, submitSignIn } from './support/team';
 import { expect, getButton, getVisibleText, test } from './support/test';
@@ -26,11 +27,7 @@ async function addVesselWithActivity(company) {
   ];
   await vessel.postHistory([10, 0].map((minutes) => ({ ts: getMinutesAgo(minutes), readings })));
   await company.sendRequest('POST', `${vessel.path}/notes`, { text: 'Change filters' });
-  await company.sendRequest('POST', `${vessel.path}/bunker-sessions`, {
-    tank_ids: [vessel.tank.id],
-    declared_m3: 100,
-    port: 'Tanjung Priok',
-  });
+  await startSession(company, vessel, { tank_ids: [vessel.tank.id], port: 'Tanjung Priok' });
   return vessel;
 }
 

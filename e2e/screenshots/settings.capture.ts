@@ -10,6 +10,7 @@ test('settings', async ({ page, openApp }) => {
   await getButton(page, 'Sign out').click();
   await captureScreen(page, 'settings-sign-out');
   await getButton(page, 'Cancel').click();
+  await getVisibleText(page, 'Daytank version').hover();
   await captureScreen(page, 'settings-preferences');
 
   for (const [rowName, optionName, screenName] of [

@@ -14,7 +14,7 @@ export function FormIntro({ icon, tone, message }: FormIntroProps): ReactNode {
     <Card>
       <View className="flex-row gap-3">
         <IconTile icon={icon} tone={tone} />
-        <Text className="flex-1 self-center">{message}</Text>
+        <Text className="min-w-0 flex-1 self-center">{message}</Text>
       </View>
     </Card>
   );

@@ -3,17 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schema } from '@/api/types';
 import { IconTile } from '@/components/ui/IconTile';
-import { useDisclosure } from '@/hooks/useDisclosure';
 import { useFormatter } from '@/hooks/useFormatter';
-import { InviteSheet } from './InviteSheet';
 import { PersonRow } from './PersonRow';
 
-type InviteRowProps = { invite: Schema<'Invite'> };
+type InviteRowProps = { invite: Schema<'Invite'>; onPress: () => void };
 
-export function InviteRow({ invite }: InviteRowProps): ReactNode {
+export function InviteRow({ invite, onPress }: InviteRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatCalendarDate, toWallClock } = useFormatter();
-  const detailSheet = useDisclosure();
   const tone = invite.is_expired ? 'warning' : 'muted';
   const summary = t(invite.is_expired ? 'team.invite.expiredSummary' : 'team.invite.summary', {
     role: t(`team.roles.${invite.role}.name`),
@@ -21,15 +18,12 @@ export function InviteRow({ invite }: InviteRowProps): ReactNode {
   });
 
   return (
-    <>
-      <PersonRow
-        picture={<IconTile icon={Mail} tone={tone} />}
-        title={invite.email}
-        subtitle={summary}
-        subtitleColor={tone}
-        onPress={detailSheet.open}
-      />
-      {detailSheet.isOpen && <InviteSheet invite={invite} onClose={detailSheet.close} />}
-    </>
+    <PersonRow
+      picture={<IconTile icon={Mail} tone={tone} />}
+      title={invite.email}
+      subtitle={summary}
+      subtitleColor={tone}
+      onPress={onPress}
+    />
   );
 }
