@@ -5,9 +5,10 @@ import {
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { isConnectionError } from '@/api/ApiError';
 import { unwrapData, useApi, type ApiClient, type ApiResult } from '@/api/client';
 
-/** The result also depends on tank levels, and the poll retries a failed request. */
+/** The result also depends on the tank levels, which change without any input. */
 const POLL_INTERVAL_MS = 2000;
 
 type PreviewQueryOptions<Body, Data> = {
@@ -29,7 +30,9 @@ export function usePreviewQuery<Body, Data>({
     queryKey: [...queryKey, body],
     queryFn: body ? () => unwrapData(request(api, body)) : skipToken,
     placeholderData: body ? keepPreviousData : undefined,
-    refetchInterval: POLL_INTERVAL_MS,
+    // Input that the server refused would be refused again.
+    refetchInterval: ({ state }) =>
+      state.error && !isConnectionError(state.error) ? false : POLL_INTERVAL_MS,
     gcTime: 0,
   });
 }

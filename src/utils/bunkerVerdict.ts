@@ -21,7 +21,7 @@ export function getVerdict(session: Session): Verdict {
 }
 
 /** The unsigned percentage, with the decimals that keep it from rounding to the tolerance or to 0. */
-export function formatMismatch(
+function formatMismatch(
   session: Pick<Session, 'declared_m3' | 'delivered_m3' | 'is_short_delivery'>,
   formatQuantity: QuantityFormatter['formatQuantity'],
 ): string {

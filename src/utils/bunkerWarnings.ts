@@ -5,14 +5,15 @@ import { countEnteredDecimals, createLevelFormatter } from './bunkerQuantities';
 import type { QuantityFormatter } from './quantityFormat';
 import type { TimeFormatter } from './timeFormat';
 
-const MAX_NAMED_TANK_COUNT = 3;
+const MAX_TANK_LIST_LENGTH = 40;
 
 type Session = Schema<'BunkerSession'>;
 type WarningFormatter = QuantityFormatter & Pick<TimeFormatter, 'formatInstant'>;
 
-/** Lists `tankNames`, or counts them when there are more than MAX_NAMED_TANK_COUNT. */
+/** Lists `tankNames`, or counts them when several exceed MAX_TANK_LIST_LENGTH characters. */
 export function describeTanks(tankNames: string[], t: TFunction): string {
-  if (tankNames.length <= MAX_NAMED_TANK_COUNT) return tankNames.join(', ');
+  const nameList = tankNames.join(', ');
+  if (tankNames.length === 1 || nameList.length <= MAX_TANK_LIST_LENGTH) return nameList;
   return t('bunkering.tankCount', { count: tankNames.length });
 }
 

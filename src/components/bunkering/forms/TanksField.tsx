@@ -1,6 +1,6 @@
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { BunkerForm } from '@/hooks/useBunkerForm';
 import { playSelectionHaptic } from '@/utils/haptics';
+import { showErrorToast } from '@/utils/toasts';
 
 type TanksFieldProps = {
   form: BunkerForm;
@@ -22,8 +23,17 @@ type TanksFieldProps = {
 
 export function TanksField({ form, tanks, renderDetails }: TanksFieldProps): ReactNode {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control: form.control, name: 'tank_ids' });
+  const { field, fieldState, formState } = useController({
+    control: form.control,
+    name: 'tank_ids',
+  });
   const selectedIds = field.value;
+  const errorMessage = fieldState.error?.message;
+
+  // A list cannot take the focus, so each failed submission would leave its error out of view.
+  useEffect(() => {
+    if (errorMessage) showErrorToast(errorMessage);
+  }, [errorMessage, formState.submitCount]);
 
   function toggleTank(tankId: string): void {
     playSelectionHaptic();
@@ -32,7 +42,7 @@ export function TanksField({ form, tanks, renderDetails }: TanksFieldProps): Rea
   }
 
   return (
-    <FieldFrame label={t('bunkering.tanks')} error={fieldState.error?.message}>
+    <FieldFrame label={t('bunkering.tanks')} error={errorMessage}>
       <RowGroup>
         {tanks.map((tank) => {
           const isSelected = selectedIds.includes(tank.id);

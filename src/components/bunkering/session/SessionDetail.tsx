@@ -40,38 +40,40 @@ export function SessionDetail({ session, query }: SessionDetailProps): ReactNode
     cancelled: null,
   };
 
-  // The key returns the scroll position to the verdict when the session finishes.
   return (
-    <ScrollContent
-      key={session.status}
-      onRefresh={query.refetch}
-      footer={footersByStatus[session.status]}
-    >
+    <>
       {listOverflowWarnings(session, t).map((message) => (
         <OverflowBanner key={message} message={message} />
       ))}
-      {session.progress ? (
-        <ProgressCard
-          session={session}
-          progress={session.progress}
-          hasRefreshFailed={query.error !== null}
-        />
-      ) : (
-        <VerdictCard session={session} />
-      )}
-      {hasTimedOut && <Banner tone="warning" message={t('bunkering.result.timedOut')} />}
-      <ResultWarnings session={session} />
-      <LevelChartCard session={session} />
-      <DropsBanner session={session} />
-      <SessionFacts session={session} />
-      <Section title={t('bunkering.tanks')}>
-        <RowGroup>
-          {session.tanks.map((tank) => (
-            <TankRow key={tank.id} session={session} tank={tank} />
-          ))}
-        </RowGroup>
-      </Section>
-      <DeliveryNoteSection session={session} />
-    </ScrollContent>
+      <ScrollContent
+        // Returns the scroll position to the verdict when the session finishes.
+        key={session.status}
+        onRefresh={query.refetch}
+        footer={footersByStatus[session.status]}
+      >
+        {session.progress ? (
+          <ProgressCard
+            session={session}
+            progress={session.progress}
+            hasRefreshFailed={query.error !== null}
+          />
+        ) : (
+          <VerdictCard session={session} />
+        )}
+        {hasTimedOut && <Banner tone="warning" message={t('bunkering.result.timedOut')} />}
+        <ResultWarnings session={session} />
+        <LevelChartCard session={session} />
+        <DropsBanner session={session} />
+        <SessionFacts session={session} />
+        <Section title={t('bunkering.tanks')}>
+          <RowGroup>
+            {session.tanks.map((tank) => (
+              <TankRow key={tank.id} session={session} tank={tank} />
+            ))}
+          </RowGroup>
+        </Section>
+        <DeliveryNoteSection session={session} />
+      </ScrollContent>
+    </>
   );
 }

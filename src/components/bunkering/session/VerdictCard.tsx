@@ -4,16 +4,13 @@ import { View } from 'react-native';
 import type { Schema } from '@/api/types';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import { Figure } from '@/components/ui/Figure';
-import { FigureGrid } from '@/components/ui/FigureGrid';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { formatResult } from '@/utils/bunkerQuantities';
 import { describeResult, getVerdict } from '@/utils/bunkerVerdict';
 import { VERDICT_STYLES } from '../verdictStyles';
-
-const FIGURE_CHARACTER_WIDTH = 10.5;
+import { ResultRow } from './ResultRow';
 
 type VerdictCardProps = { session: Schema<'BunkerSessionSummary'> };
 
@@ -23,11 +20,6 @@ export function VerdictCard({ session }: VerdictCardProps): ReactNode {
   const verdict = getVerdict(session);
   const { tone, icon } = VERDICT_STYLES[verdict];
   const { delivered, declared, difference } = formatResult(session, formatter);
-  const figureLength = Math.max(
-    delivered.text.length,
-    declared.text.length,
-    difference.text.length,
-  );
 
   return (
     <Card>
@@ -42,15 +34,16 @@ export function VerdictCard({ session }: VerdictCardProps): ReactNode {
       </View>
       <Text>{describeResult(session, formatter, t)}</Text>
       {verdict !== 'cancelled' && (
-        <FigureGrid minColumnWidth={figureLength * FIGURE_CHARACTER_WIDTH}>
-          <Figure label={t('bunkering.delivered')} quantity={delivered} />
-          <Figure label={t('bunkering.declared')} quantity={declared} />
-          <Figure
+        <View className="gap-1">
+          <ResultRow label={t('bunkering.delivered')} quantity={delivered} />
+          <ResultRow label={t('bunkering.declared')} quantity={declared} />
+          <View className="my-1 h-px bg-border" />
+          <ResultRow
             label={t('bunkering.difference')}
             quantity={difference}
             color={verdict === 'short' ? 'danger' : 'foreground'}
           />
-        </FigureGrid>
+        </View>
       )}
     </Card>
   );

@@ -1,4 +1,3 @@
-import { sum } from 'd3-array';
 import { BRAND_MARK_PATHS } from '@/theme/brandMark';
 import { countEnteredDecimals } from '@/utils/bunkerQuantities';
 import { describeResult, getVerdict } from '@/utils/bunkerVerdict';
@@ -10,12 +9,9 @@ import type { Instant } from '@/utils/time';
 import { VERDICT_STYLES } from '../verdictStyles';
 import { renderLevelChart } from './statementChart';
 import { formatFullInstant, type StatementContext } from './statementContext';
+import { chooseLayout } from './statementLayout';
 import { renderStyles } from './statementStyles';
 import { renderResultTable, renderTankTable } from './statementTables';
-
-const REGULAR_LAYOUT = { fontSizePx: 11, chartHeight: 190 };
-const COMPACT_LAYOUT = { fontSizePx: 8.5, chartHeight: 110 };
-const REGULAR_LAYOUT_LIMITS = { tankCount: 6, tankNamesLength: 100 };
 
 /** Enough to reproduce the tonnes of a 1,000 m³ delivery to the kilogram. */
 const FACTOR_DECIMALS = 7;
@@ -25,7 +21,7 @@ export function buildStatementHtml(input: StatementContext): string {
   const formatInstant = (instant: Instant): string => formatFullInstant(instant, input.formatter);
   const context = { ...input, formatter: { ...input.formatter, formatInstant } };
   const { session, formatter, t } = context;
-  const layout = chooseLayout(session.tank_names);
+  const layout = chooseLayout(session);
   const verdict = getVerdict(session);
 
   return html`<!doctype html>
@@ -33,7 +29,7 @@ export function buildStatementHtml(input: StatementContext): string {
       <head>
         <meta charset="utf-8" />
         <title>${t('bunkering.statement.title')}</title>
-        ${renderStyles(layout.fontSizePx, VERDICT_STYLES[verdict].tone)}
+        ${renderStyles(layout, VERDICT_STYLES[verdict].tone)}
       </head>
       <body>
         ${renderHeader(context)}
@@ -52,14 +48,6 @@ export function buildStatementHtml(input: StatementContext): string {
         ${renderSignatures(context)}
       </body>
     </html>`.markup;
-}
-
-/** The compact layout keeps 12 tanks with names of the maximum length on one page. */
-function chooseLayout(tankNames: string[]): typeof REGULAR_LAYOUT {
-  const fitsRegularLayout =
-    tankNames.length <= REGULAR_LAYOUT_LIMITS.tankCount &&
-    sum(tankNames, (name) => name.length) <= REGULAR_LAYOUT_LIMITS.tankNamesLength;
-  return fitsRegularLayout ? REGULAR_LAYOUT : COMPACT_LAYOUT;
 }
 
 function renderHeader({ session, fetchedAtMs, formatter, t }: StatementContext): Html {

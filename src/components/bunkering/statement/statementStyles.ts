@@ -1,17 +1,21 @@
 import { THEME_COLORS, type Tone } from '@/theme/tokens';
 import { html, type Html } from '@/utils/html';
+import type { StatementLayout } from './statementLayout';
 
 const COLORS = THEME_COLORS.light;
 
 /** The body's padding is the page margin, because iOS ignores the margins of `@page`. */
-export function renderStyles(fontSizePx: number, verdictTone: Tone): Html {
+export function renderStyles(
+  { fontSizePx, sectionGapPx }: StatementLayout,
+  verdictTone: Tone,
+): Html {
   const stylesheet = `
     @page { size: A4; margin: 0; }
     * { box-sizing: border-box; margin: 0; padding: 0; }
     html { font: ${fontSizePx}px/1.3 -apple-system, Roboto, Helvetica, Arial, sans-serif; }
     html { -webkit-print-color-adjust: exact; -webkit-text-size-adjust: none; }
     body { padding: 32px 36px; color: ${COLORS.foreground}; overflow-wrap: anywhere; }
-    section { margin-top: 1.3rem; break-inside: avoid; }
+    section { margin-top: ${sectionGapPx}px; break-inside: avoid; }
     h1 { font-size: 2.1rem; letter-spacing: -0.02em; }
     h2 { font-size: 1.1rem; margin-bottom: 0.3rem; }
     small, dt, th, .time { color: ${COLORS.muted}; font-size: 0.9rem; font-weight: 400; }
@@ -37,7 +41,7 @@ export function renderStyles(fontSizePx: number, verdictTone: Tone): Html {
     .tanks { width: 100%; }
     .tanks tr { border-bottom: 1px solid ${COLORS.border}; }
     .tanks th, .tanks td { padding: 0.25rem 0 0.25rem 0.8rem; }
-    .tanks .name { width: 100%; padding-left: 0; text-align: left; white-space: normal; }
+    .tanks .name { padding-left: 0; text-align: left; white-space: normal; }
     .tanks .time { text-align: left; }
     .tanks .total { border-bottom: none; font-weight: 700; }
 
