@@ -1,6 +1,7 @@
 import type { NotificationPermission, Services } from '@/services/services';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFileSharing } from './browserFileSharing';
+import { CoastlineMapView } from './CoastlineMapView';
 
 const TOKEN_KEY = 'daytank.session-token';
 const PERMISSION_KEY = 'daytank.notification-permission';
@@ -37,4 +38,5 @@ export const browserServices: Services = {
     getDeviceToken: async () => 'browser-preview',
   },
   DatePicker: BrowserDatePicker,
+  MapView: CoastlineMapView,
 };

@@ -1,5 +1,6 @@
 import { createContext, type ComponentType } from 'react';
 import { useRequiredContext } from '@/utils/useRequiredContext';
+import type { MapViewProps } from './mapView';
 
 export type HttpFetch = (
   url: string,
@@ -52,6 +53,8 @@ export type Services = {
   notifications: Notifications;
   /** Open while mounted. */
   DatePicker: ComponentType<DatePickerProps>;
+  /** Null in a build without a key for the map provider. */
+  MapView: ComponentType<MapViewProps> | null;
 };
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -30,6 +30,7 @@ export function createFakeServices(apiApp) {
       getDeviceToken: jest.fn(async () => 'device-token'),
     },
     DatePicker: jest.fn(() => null),
+    MapView: jest.fn(() => null),
   };
   return services;
 }

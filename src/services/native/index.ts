@@ -1,6 +1,7 @@
 import { fetch } from 'expo/fetch';
 import type { Services } from '../services';
 import { fileSharing } from './fileSharing';
+import { getGoogleMapView } from './GoogleMapView';
 import { NativeDatePicker } from './NativeDatePicker';
 import { subscribeToNetwork } from './network';
 import { notifications } from './notifications';
@@ -18,5 +19,6 @@ export function createNativeServices(): Services {
     fileSharing,
     notifications,
     DatePicker: NativeDatePicker,
+    MapView: getGoogleMapView(),
   };
 }
