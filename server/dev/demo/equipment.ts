@@ -14,7 +14,7 @@ type EngineModel = {
 };
 
 export const SUPPLY_MAIN = { ratedKw: 1650, maxFlowLph: 400, idleFlowLph: 54, flowAt10KnLph: 166 };
-export const TUG_MAIN = { ratedKw: 900, maxFlowLph: 220, idleFlowLph: 30, flowAt10KnLph: 125 };
+export const TUG_MAIN = { ratedKw: 900, maxFlowLph: 220, idleFlowLph: 22, flowAt10KnLph: 137 };
 export const TANKER_MAIN = { ratedKw: 2400, maxFlowLph: 560, idleFlowLph: 85, flowAt10KnLph: 240 };
 export const FERRY_MAIN = { ratedKw: 1100, maxFlowLph: 260, idleFlowLph: 45, flowAt10KnLph: 85 };
 

@@ -63,19 +63,20 @@ async function advanceVessel(
     }
   }
 
-  for (const phase of iteratePhases(vessel, vessel.epochMs, vessel.timestampMs)) {
-    if (phase.startMs > untilMs) break;
-
-    if (phase.startMs > storedVessel.timestampMs) {
-      // Saving after an action keeps a restart from repeating it.
-      const isCheckpoint = hasOperatorAction(vessel, phase);
-      if (isCheckpoint) await flushRecords();
-      vessel = await enterPhase(db, vessel, phase);
-      if (isCheckpoint) await saveSimulatedVessel(db, vessel);
-    }
-    const result = simulatePhase(vessel, phase, untilMs);
+  const phases = iteratePhases(vessel, vessel.epochMs, vessel.timestampMs);
+  let phase = phases.next().value;
+  for (const nextPhase of phases) {
+    const result = simulatePhase(vessel, phase, nextPhase, untilMs);
     vessel = result.vessel;
     pendingRecords.push(...result.records);
+    if (vessel.timestampMs < nextPhase.startMs) break;
+
+    // Saving after an action keeps a restart from repeating it.
+    const isCheckpoint = hasOperatorAction(vessel, nextPhase);
+    if (isCheckpoint) await flushRecords();
+    vessel = await enterPhase(db, vessel, nextPhase);
+    if (isCheckpoint) await saveSimulatedVessel(db, vessel);
+    phase = nextPhase;
   }
   await flushRecords();
   await saveSimulatedVessel(db, vessel);

@@ -29,6 +29,7 @@ export type VesselProfile = {
   engines: EngineProfile[];
   /** A voyage follows one route from the home port and back. */
   routes: Coordinate[][];
+  /** Keep flow within one 2 kn band under a ratio of 1.5, or healthy engines raise `flow_spike`. */
   speedKn: NumberRange;
   destinationStayH: NumberRange;
   layoverH: NumberRange;

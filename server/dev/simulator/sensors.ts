@@ -10,7 +10,7 @@ import type { Phase } from './voyages.js';
 const REFERENCE_SPEED_KN = 10;
 const FLOW_SPEED_EXPONENT = 4;
 const FLOW_NOISE_RATIO = 0.015;
-const SEA_STATE_FLOW_RATIO = 0.04;
+const SEA_STATE_FLOW_RATIO = 0.03;
 const SEA_STATE_PERIOD_MS = 3.7 * MS_PER_HOUR;
 const SPIKE_TO_MAX_FLOW_RATIO = 1.12;
 

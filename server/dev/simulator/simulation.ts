@@ -21,17 +21,19 @@ export const LIVE_RECORD_INTERVAL_MS = 5 * MS_PER_SECOND;
 const BACKFLOW_DELAY_MS = MS_PER_HOUR;
 const BACKFLOW_TO_PUMP_RATE_RATIO = 0.4;
 
-/** Returns the records up to `untilMs` or the end of `phase`, and the vessel after the last one. */
+/** Returns the records up to `untilMs` or the start of `nextPhase`, and the resulting state. */
 export function simulatePhase(
   initialVessel: SimulatedVessel,
-  phase: Phase,
+  currentPhase: Phase,
+  nextPhase: Phase,
   untilMs: number,
 ): { vessel: SimulatedVessel; records: GatewayRecord[] } {
   const records: GatewayRecord[] = [];
   let vessel = initialVessel;
   let timestampMs = getNextRecordTime(vessel.timestampMs, untilMs);
 
-  while (timestampMs <= Math.min(phase.endMs, untilMs)) {
+  while (timestampMs <= Math.min(nextPhase.startMs, untilMs)) {
+    const phase = timestampMs < nextPhase.startMs ? currentPhase : nextPhase;
     const getRandom = createRandomSource(vessel.serial, 'record', timestampMs - vessel.epochMs);
     vessel = integrateStep({ vessel, phase, timestampMs, getRandom });
     records.push(buildRecord({ vessel, phase, timestampMs, getRandom }));
@@ -55,8 +57,8 @@ function integrateStep(context: SampleContext): SimulatedVessel {
   const { vessel, timestampMs } = context;
   const elapsedH = (timestampMs - vessel.timestampMs) / MS_PER_HOUR;
   const engines = vessel.engines.map((engine) => {
-    const flowLph = sampleFlowLph(context, engine);
-    return { ...engine, flowLph, runningH: engine.runningH + (flowLph > 0 ? elapsedH : 0) };
+    const runningH = engine.runningH + (engine.flowLph > 0 ? elapsedH : 0);
+    return { ...engine, runningH, flowLph: sampleFlowLph(context, engine) };
   });
 
   const meanFlowLph = sum([...vessel.engines, ...engines], (engine) => engine.flowLph) / 2;

@@ -10,7 +10,7 @@ import { createRandomSource, type RandomSource } from './random.js';
 export const PHASE_RESOLUTION_MS = 10 * MS_PER_MINUTE;
 
 const HARBOUR_SPEED_KN = 4.5;
-const LEG_SPEED_SPREAD_KN = 0.3;
+const LEG_SPEED_SPREAD_KN = 0.1;
 const TRANSFER_DURATION_H = 1.5;
 
 type Activity = 'bunkering' | 'moored' | 'under_way' | 'transferring' | 'standing_by' | 'layover';

@@ -1,50 +1,24 @@
 // Seeding is slow, so these tests share one demo and the later groups continue it in time.
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { createDemoCompany } from '../../dev/demo/company.js';
-import { DEMO_PASSWORD, DEMO_USERS } from '../../dev/demo/logins.js';
+import { DEMO_USERS } from '../../dev/demo/logins.js';
 import { prepareDemo } from '../../dev/demo/seed.js';
 import { createDemoTables } from '../../dev/demo/tables.js';
-import { postDueRecords } from '../../dev/simulator/live.js';
 import { createVessel } from '../../src/vessels/service.js';
 import { clock, createClient, db, runQueuedJobs, smtpSink } from '../support/server.js';
-import { apiUrl } from './apiUrl.js';
+import {
+  client,
+  fetchToken,
+  getBody,
+  getVessel,
+  getVesselResource,
+  listAlerts,
+  listVesselNames,
+  signInOwner,
+  simulateUntil,
+} from './demoClient.js';
 
 const SEED_TIMEOUT_MS = 240_000;
-
-let client;
-
-async function signIn(email) {
-  const response = await createClient()
-    .post('/auth/signin')
-    .send({ email, password: DEMO_PASSWORD });
-  return createClient(response.body.token);
-}
-
-async function getBody(path) {
-  return (await client.get(path).expect(200)).body;
-}
-
-async function getVessel(name) {
-  return (await getBody('/vessels')).items.find((vessel) => vessel.name === name);
-}
-
-async function getVesselResource(name, resource) {
-  return getBody(`/vessels/${(await getVessel(name)).id}/${resource}`);
-}
-
-async function listVesselNames(predicate) {
-  return (await getBody('/vessels')).items.filter(predicate).map((vessel) => vessel.name);
-}
-
-async function listAlerts(status) {
-  const { items } = await getBody(`/alerts?status=${status}`);
-  return items.map((alert) => `${alert.vessel_name}: ${alert.kind}`).sort();
-}
-
-function simulateUntil(timestamp) {
-  clock.setTime(timestamp);
-  return postDueRecords(db, apiUrl, clock.getTime());
-}
 
 beforeAll(async () => {
   await createDemoTables(db);
@@ -52,7 +26,7 @@ beforeAll(async () => {
   await createVessel(db, company.id, { name: 'Interrupted', type: 'Tug', fuel_type: 'MGO' });
 
   await prepareDemo(db, clock.getTime());
-  client = await signIn(DEMO_USERS.owner.email);
+  await signInOwner();
 }, SEED_TIMEOUT_MS);
 
 describe('the seeded demo', () => {
@@ -61,7 +35,7 @@ describe('the seeded demo', () => {
   });
 
   it.each(Object.entries(DEMO_USERS))('has a login with role %s', async (role, { email }) => {
-    const response = await (await signIn(email)).get('/me');
+    const response = await createClient(await fetchToken(email)).get('/me');
 
     expect(response.body).toMatchObject({ role, company: { name: 'Selat Marine' } });
   });
