@@ -1,7 +1,9 @@
 import type { Request } from 'express';
+import type { Database } from '../db/database.js';
 import type { Context } from '../dependencies.js';
 import { ProblemError } from '../http/problems.js';
 import { consumeRateLimit } from '../http/rateLimits.js';
+import { mayHaveLargeBody } from '../http/requestBody.js';
 import { hashSecret } from '../utils/secrets.js';
 import type { Role } from './schemas.js';
 import { resumeSession, type MemberSession, type Session } from './sessions.js';
@@ -9,7 +11,7 @@ import { resumeSession, type MemberSession, type Session } from './sessions.js';
 /** What a handler receives at each access level. A role also admits the roles above it. */
 export type Credentials = {
   public: object;
-  /** Not yet verified: ingestion looks the key up in the statement that locks the vessel. */
+  /** May be unverified: ingestion looks the key up in the statement that locks the vessel. */
   device: { deviceKeyHash: string };
   /** Signed in, with or without a company. */
   user: { session: Session };
@@ -43,7 +45,7 @@ export function authorizeRequest<Level extends Access>(
 
 async function requireDeviceKey(
   request: Request,
-  { rateLimiters }: Context,
+  { db, rateLimiters }: Context,
 ): Promise<Credentials['device']> {
   const deviceKey = request.get('X-Device-Key');
   if (!deviceKey) {
@@ -51,7 +53,20 @@ async function requireDeviceKey(
   }
   const deviceKeyHash = hashSecret(deviceKey);
   await consumeRateLimit(rateLimiters.deviceRequests, deviceKeyHash);
+  // Parsing a large body can take a second, so it needs a valid key. A small one saves the query.
+  if (mayHaveLargeBody(request)) await assertActiveDeviceKey(db, deviceKeyHash);
   return { deviceKeyHash };
+}
+
+async function assertActiveDeviceKey(db: Database, deviceKeyHash: string): Promise<void> {
+  await db
+    .selectFrom('devices')
+    .select('id')
+    .where('key_hash', '=', deviceKeyHash)
+    .where('revoked', '=', false)
+    .executeTakeFirstOrThrow(
+      () => new ProblemError(401, 'invalid_device_key', 'X-Device-Key is unknown or revoked'),
+    );
 }
 
 async function requireSession(request: Request, context: Context): Promise<Credentials['user']> {

@@ -2,6 +2,8 @@ import { promisify } from 'node:util';
 import express, { type Request, type Response } from 'express';
 import { ProblemError } from './problems.js';
 
+export const DEFAULT_MAX_BODY_BYTES = 100 * 1024;
+
 type BodyReader = (request: Request, response: Response) => Promise<unknown>;
 
 /**
@@ -19,4 +21,10 @@ export function createBodyReader(maxBytes: number): BodyReader {
     });
     return (request.body as unknown) ?? {};
   };
+}
+
+/** False when the headers prove that the decompressed body fits DEFAULT_MAX_BODY_BYTES. */
+export function mayHaveLargeBody(request: Request): boolean {
+  const contentLength = Number(request.get('Content-Length') ?? Infinity);
+  return contentLength > DEFAULT_MAX_BODY_BYTES || request.get('Content-Encoding') !== undefined;
 }

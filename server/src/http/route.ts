@@ -3,10 +3,8 @@ import type { z } from 'zod';
 import { authorizeRequest, type Access, type Credentials } from '../auth/access.js';
 import { createContext, type Context, type Dependencies } from '../dependencies.js';
 import { createValidationError, ProblemError } from './problems.js';
-import { createBodyReader } from './requestBody.js';
+import { createBodyReader, DEFAULT_MAX_BODY_BYTES } from './requestBody.js';
 import type { ResponseDefinition } from './responses.js';
-
-const DEFAULT_MAX_BODY_BYTES = 100 * 1024;
 
 type AuthorizedContext<RouteAccess extends Access> = Context &
   Credentials[RouteAccess] & { clientAddress: string };
