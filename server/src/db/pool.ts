@@ -59,10 +59,12 @@ export function createWorkerPool(databaseUrl: string, logger: Logger): pg.Pool {
   return pool;
 }
 
-export function acquireClient(pool: pg.Pool): Promise<pg.PoolClient> {
-  return pool.connect().catch((error: unknown) => {
+export async function acquireClient(pool: pg.Pool): Promise<pg.PoolClient> {
+  try {
+    return await pool.connect();
+  } catch (error) {
     throw new DatabaseUnavailableError(error);
-  });
+  }
 }
 
 /** `pool.end` alone drops a query that waits for a connection, such as a job's completion. */

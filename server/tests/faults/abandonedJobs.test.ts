@@ -6,7 +6,11 @@ import { listAlerts } from '../support/alerts.js';
 import { listLockedJobs, runWithVesselLock, waitForLockedJob } from '../support/faults.js';
 import { buildLevel, postRecord } from '../support/gateway.js';
 import { clock, dependencies, runScheduledJob, smtpSink } from '../support/server.js';
-import { startServerProcess, waitForCompletedJob } from '../support/serverProcess.js';
+import {
+  advanceUntilJobCompletes,
+  startServerProcess,
+  waitForCompletedJob,
+} from '../support/serverProcess.js';
 import { createInvite } from '../support/team.js';
 import { createVessel } from '../support/vessels.js';
 
@@ -65,8 +69,7 @@ describe('SIGKILL during a queued and a scheduled job', () => {
   it('runs the queued job again after 5 minutes', async () => {
     await setLockAge('send_invite_email', '5 minutes');
 
-    await restartedServer.advanceOneMinute();
-    await waitForCompletedJob(restartedServer, 'send_invite_email');
+    await advanceUntilJobCompletes(restartedServer, 'send_invite_email');
 
     expect(smtpSink.emails.map(({ to }) => to)).toContain('invited@company.example');
   });

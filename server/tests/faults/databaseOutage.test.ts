@@ -6,12 +6,11 @@ import {
   startRequest,
   waitForBlockedQueries,
   waitForLockedJob,
-  waitUntil,
 } from '../support/faults.js';
 import { buildLevel, buildRecord, postRecord } from '../support/gateway.js';
 import { clock, databaseUrl, runWithDatabaseDown, smtpSink } from '../support/server.js';
 import {
-  listCompletedJobs,
+  advanceUntilJobCompletes,
   startServerProcess,
   waitForCompletedJob,
 } from '../support/serverProcess.js';
@@ -69,10 +68,7 @@ describe('database connections closed during a request and a job, then restored'
   });
 
   it('resumes scheduled jobs', async () => {
-    await waitUntil(async () => {
-      await server.advanceOneMinute();
-      return listCompletedJobs(server).includes('raise_offline_alerts');
-    });
+    await advanceUntilJobCompletes(server, 'raise_offline_alerts');
 
     expect(await listAlerts(vessel, 'offline')).toHaveLength(1);
   });

@@ -79,4 +79,11 @@ export function waitForCompletedJob(server, jobName) {
   return waitUntil(() => listCompletedJobs(server).includes(jobName));
 }
 
+export function advanceUntilJobCompletes(server, jobName) {
+  return waitUntil(async () => {
+    await server.advanceOneMinute();
+    return listCompletedJobs(server).includes(jobName);
+  });
+}
+
 afterAll(() => Promise.all(spawnedProcesses.map(({ sendSignal }) => sendSignal('SIGKILL'))));
