@@ -2,7 +2,7 @@ import type { NewEngine, NewTank } from '../../src/equipment/schemas.js';
 import type { Coordinate } from '../../src/readings/types.js';
 import type { NewVessel } from '../../src/vessels/schemas.js';
 
-export type NumberRange = [min: number, max: number];
+type NumberRange = [min: number, max: number];
 
 export type Incident = 'short_delivery' | 'level_drop' | 'fuel_loss' | 'overheating' | 'flow_spike';
 
