@@ -6,7 +6,7 @@ export type ApiClient = { baseUrl: string; headers?: Record<string, string> };
 
 export type GatewayRecord = { serial: string; ts: string; readings: GatewayReading[] };
 
-type BatchResult = z.output<typeof batchResultSchema>;
+export type BatchResult = z.output<typeof batchResultSchema>;
 
 /** Returns the response body. Throws a ProblemError when the server refuses the request. */
 export async function requestApi<Body>(
