@@ -11,7 +11,7 @@ import type { z } from 'zod';
 import { ApiError } from '@/api/ApiError';
 import { describeError } from '@/i18n/describeError';
 import { playRefusalHaptic } from '@/utils/haptics';
-import { showErrorToast } from '@/utils/toasts';
+import { announceError, showErrorToast } from '@/utils/toasts';
 
 const REFUSAL_STATUSES = [403, 409];
 
@@ -50,12 +50,12 @@ export function useValidatedForm<Fields extends FieldValues, Output>({
     const fieldName = problem && (fieldsByErrorCode[problem.code] ?? problem.errors?.[0]?.path);
 
     if (fieldName && fieldName in defaultValues) {
-      playRefusalHaptic();
+      announceError(message);
       form.setError(fieldName as FieldPath<Fields>, { message }, { shouldFocus: true });
       return;
     }
     if (problem && REFUSAL_STATUSES.includes(problem.status)) showErrorToast(message);
-    else playRefusalHaptic();
+    else announceError(message);
     form.setError('root', { message });
   }
 

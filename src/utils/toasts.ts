@@ -11,7 +11,12 @@ export function showSuccessToast(message: string): void {
 }
 
 export function showErrorToast(message: string): void {
+  announceError(message);
+  toast.error(message, { id: message });
+}
+
+/** Vibrates and speaks `message`. iOS has no live regions, so it announces no new text by itself. */
+export function announceError(message: string): void {
   playRefusalHaptic();
   AccessibilityInfo.announceForAccessibility(message);
-  toast.error(message, { id: message });
 }

@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { Sheet } from '@/components/ui/Sheet';
 import '@/i18n';
@@ -24,6 +24,15 @@ it('ignores the back button when it is not dismissible', () => {
   render(<Sheet title="Key" isDismissible={false} onClose={onClose} />);
 
   pressBackButton();
+
+  expect(onClose).not.toHaveBeenCalled();
+});
+
+it("ignores the screen reader's escape gesture when it is not dismissible", () => {
+  const onClose = jest.fn();
+  render(<Sheet title="Key" isDismissible={false} onClose={onClose} />);
+
+  fireEvent(screen.getByLabelText('Key'), 'accessibilityEscape');
 
   expect(onClose).not.toHaveBeenCalled();
 });

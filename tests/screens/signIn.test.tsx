@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { fillFields, pressControl, waitForRequest } from '../support/actions';
 import { advanceTime, api, renderApp, services } from '../support/renderApp';
 import { stallRequests } from '../support/stallRequests';
@@ -28,6 +29,17 @@ describe('sign in', () => {
 
     await screen.findByText('Wrong email or password');
     expect(screen.getByLabelText('Password')).toHaveDisplayValue('correct horse');
+  });
+
+  it('announces a refusal to a screen reader', async () => {
+    api.failOperation('signIn', { status: 429, code: 'rate_limited' });
+
+    await submitSignIn();
+
+    await screen.findByText(/Too many attempts/);
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Too many attempts. Wait a while and try again.',
+    );
   });
 
   it('creates no session when the server is unreachable', async () => {

@@ -46,7 +46,12 @@ export const VesselCard = memo(function VesselCard({ vessel }: VesselCardProps):
         </View>
         <View className="max-w-full flex-row flex-wrap gap-2">
           {alertCount > 0 && (
-            <View role="img" aria-label={t('fleet.openAlerts', { count: alertCount })}>
+            <View
+              // A phone would otherwise flatten this view away, and its label with it.
+              collapsable={false}
+              role="img"
+              aria-label={t('fleet.openAlerts', { count: alertCount })}
+            >
               <Badge tone="danger" icon={Bell} label={String(alertCount)} />
             </View>
           )}

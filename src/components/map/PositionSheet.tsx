@@ -76,14 +76,7 @@ export function PositionSheet({
             <View className="h-1 w-10 self-center rounded-full bg-border" />
             <View className="-mr-3 flex-row items-center">
               <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1 py-1.5">
-                <Text
-                  role="heading"
-                  variant="title"
-                  numberOfLines={1}
-                  adjustsFontSizeToFit
-                  minimumFontScale={0.7}
-                  className="shrink"
-                >
+                <Text role="heading" variant="title" numberOfLines={2} className="shrink">
                   {vessel.name}
                 </Text>
                 <StatusBadge vessel={vessel} />

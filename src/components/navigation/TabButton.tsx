@@ -50,14 +50,17 @@ export function TabButton({
           </View>
         )}
       </View>
-      <Text
-        variant="micro"
-        color={color}
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-      >
-        {label}
-      </Text>
+      {/* A long label may use the spare width of its neighbours. */}
+      <View className="-mx-2 items-center self-stretch">
+        <Text
+          variant="micro"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        >
+          {label}
+        </Text>
+      </View>
     </Pressable>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Quantity } from '@/utils/quantityFormat';
 import type { TextColor } from './colorClasses';
-import { Text, type TextVariant } from './Text';
+import { Text, UNSET_LINE_HEIGHT, type TextVariant } from './Text';
 
 type QuantityTextProps = {
   quantity: Pick<Quantity, 'value' | 'unit'>;
@@ -23,6 +23,7 @@ export function QuantityText({
           variant={variant === 'display' ? 'lead' : 'caption'}
           color="muted"
           className="tracking-normal"
+          style={UNSET_LINE_HEIGHT}
         >{` ${quantity.unit}`}</Text>
       )}
     </Text>

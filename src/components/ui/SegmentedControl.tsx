@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { playSelectionHaptic } from '@/utils/haptics';
 import type { SelectionProps } from './options';
-import { Text } from './Text';
+import { Text, UNSET_LINE_HEIGHT } from './Text';
 import { Touchable } from './Touchable';
 
 export function SegmentedControl<Value extends string>({
@@ -39,6 +39,7 @@ export function SegmentedControl<Value extends string>({
                 color={isSelected ? 'foreground' : 'muted'}
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                style={UNSET_LINE_HEIGHT}
               >
                 {label}
               </Text>

@@ -89,7 +89,7 @@ export function Sheet({
           role="dialog"
           aria-modal
           aria-label={title}
-          onAccessibilityEscape={onClose}
+          onAccessibilityEscape={isDismissible ? onClose : undefined}
           className="gap-3 px-4 pt-2"
           style={{ paddingBottom: insets.bottom + SCREEN_GUTTER }}
         >

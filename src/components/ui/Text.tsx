@@ -23,6 +23,12 @@ const VARIANT_CLASSES = {
 
 const TABULAR_NUMERALS: TextStyle = { fontVariant: ['tabular-nums'] };
 
+/**
+ * For nested text, which then inherits its parent's line height: Android applies each span's line
+ * height to the whole line. Also for text that shrinks to fit, because iOS does not shrink a line height.
+ */
+export const UNSET_LINE_HEIGHT: TextStyle = { lineHeight: undefined };
+
 export type TextVariant = keyof typeof VARIANT_CLASSES;
 
 type TextProps = NativeTextProps & {

@@ -1,17 +1,14 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
-import { playRefusalHaptic } from '@/utils/haptics';
+import { announceError } from '@/utils/toasts';
 
 type OverflowBannerProps = { message: string };
 
 /** Stays above the scrolling content and vibrates when it appears, so it is noticed on deck. */
 export function OverflowBanner({ message }: OverflowBannerProps): ReactNode {
-  useEffect(() => {
-    playRefusalHaptic();
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useEffect(() => announceError(message), [message]);
 
   return (
     <View className="px-4">
