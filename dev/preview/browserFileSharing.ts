@@ -14,4 +14,6 @@ export const browserFileSharing: FileSharing = {
     downloadFile(`${sanitizeFileName(baseName)}.csv`, 'text/csv', content),
   sharePdf: async (baseName, html) =>
     downloadFile(`${sanitizeFileName(baseName)}.html`, 'text/html', html),
+  // A download leaves no copy in the app.
+  deleteSharedFiles: async () => {},
 };

@@ -36,6 +36,8 @@ export const browserServices: Services = {
       return getPermission();
     },
     getDeviceToken: async () => 'browser-preview',
+    unregisterDevice: async () => {},
+    dismissDelivered: async () => {},
   },
   DatePicker: BrowserDatePicker,
   MapView: CoastlineMapView,

@@ -1,6 +1,6 @@
 import type { HttpFetch } from '@/services/services';
 import { markOffline, markOnline } from '@/store/connectivityStore';
-import { setSessionToken, useSessionStore } from '@/store/sessionStore';
+import { rejectSessionToken, useSessionStore } from '@/store/sessionStore';
 import { ensureByteOrderMark } from '@/utils/byteOrderMark';
 import { ApiError, hasErrorCode, isConnectionError } from './ApiError';
 
@@ -20,9 +20,7 @@ export async function sendRequest(fetch: HttpFetch, request: Request): Promise<R
     if (isConnectionError(error)) markOffline();
     else markOnline();
 
-    // A late rejection of the previous user's token must not sign out the current user.
-    const isCurrentToken = token === useSessionStore.getState().token;
-    if (hasErrorCode(error, 'invalid_session') && isCurrentToken) setSessionToken(null);
+    if (token && hasErrorCode(error, 'invalid_session')) rejectSessionToken(token);
     throw error;
   }
 }

@@ -18,6 +18,8 @@ export type FileSharing = {
   shareCsv: (baseName: string, content: string) => Promise<void>;
   /** Renders `html` on A4 pages. */
   sharePdf: (baseName: string, html: string) => Promise<void>;
+  /** Deletes the app's copy of every file that it has shared. */
+  deleteSharedFiles: () => Promise<void>;
 };
 
 /** `blocked` can only be changed in the system settings. */
@@ -28,6 +30,9 @@ export type Notifications = {
   requestPermission: () => Promise<NotificationPermission>;
   /** Null when the build or the phone cannot provide one, whatever the permission. */
   getDeviceToken: () => Promise<string | null>;
+  /** Stops pushes until the next `getDeviceToken`. On Android it rejects without a network. */
+  unregisterDevice: () => Promise<void>;
+  dismissDelivered: () => Promise<void>;
 };
 
 export type DatePickerProps = {

@@ -20,3 +20,7 @@ export function selectReportVessel(vesselId: string | null): void {
 export function setFleetSort(fleetSort: FleetSort): void {
   useReportStore.setState({ fleetSort });
 }
+
+export function resetReportStore(): void {
+  useReportStore.setState(useReportStore.getInitialState());
+}

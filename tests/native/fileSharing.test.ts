@@ -35,3 +35,17 @@ it('shares the printed PDF under the given name', async () => {
 
   expect([getSharedFile().name, await getSharedFile().text()]).toEqual(['statement.pdf', '%PDF']);
 });
+
+it('deletes the files that it has shared', async () => {
+  await fileSharing.shareCsv('report', 'fuel_l');
+
+  await fileSharing.deleteSharedFiles();
+
+  expect(getSharedFile().exists).toBe(false);
+});
+
+it('resolves when there is no shared file to delete', async () => {
+  await fileSharing.deleteSharedFiles();
+
+  await expect(fileSharing.deleteSharedFiles()).resolves.toBeUndefined();
+});

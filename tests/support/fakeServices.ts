@@ -23,11 +23,17 @@ export function createFakeServices(apiApp) {
       saveToken: async (token) => void (services.storedToken = token),
       deleteToken: async () => void (services.storedToken = null),
     },
-    fileSharing: { shareCsv: jest.fn(async () => {}), sharePdf: jest.fn(async () => {}) },
+    fileSharing: {
+      shareCsv: jest.fn(async () => {}),
+      sharePdf: jest.fn(async () => {}),
+      deleteSharedFiles: jest.fn(async () => {}),
+    },
     notifications: {
       getPermission: jest.fn(async () => 'undetermined'),
       requestPermission: jest.fn(async () => 'granted'),
       getDeviceToken: jest.fn(async () => 'device-token'),
+      unregisterDevice: jest.fn(async () => {}),
+      dismissDelivered: jest.fn(async () => {}),
     },
     DatePicker: jest.fn(() => null),
     MapView: jest.fn(() => null),

@@ -7,15 +7,17 @@ import type { RequestBody } from '@/api/types';
 import { EmailField } from '@/components/forms/EmailField';
 import { PasswordField } from '@/components/forms/PasswordField';
 import { SubmitButton } from '@/components/forms/SubmitButton';
+import { Banner } from '@/components/ui/Banner';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
-import { setSessionToken } from '@/store/sessionStore';
+import { setSessionToken, useSessionStore } from '@/store/sessionStore';
 import { ForgotPasswordButton } from './ForgotPasswordButton';
 
 export function SignInForm(): ReactNode {
   const { t } = useTranslation();
   const fields = useFieldSchemas();
+  const isSessionRejected = useSessionStore((state) => state.isRejected);
   const signIn = useApiMutation((api, body: RequestBody<'signIn'>) =>
     api.POST('/auth/signin', { body }),
   );
@@ -34,6 +36,9 @@ export function SignInForm(): ReactNode {
 
   return (
     <>
+      {isSessionRejected && signIn.isIdle && (
+        <Banner tone="warning" message={t('errors.invalid_session')} />
+      )}
       <EmailField form={form} name="email" label={t('auth.email')} nextField="password" />
       <PasswordField
         form={form}

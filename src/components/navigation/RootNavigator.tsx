@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 import { useAccount } from '@/hooks/useAccount';
+import { usePushUnregistration } from '@/hooks/usePushUnregistration';
 import { useStartPath } from '@/hooks/useStartPath';
 import { useIsOffline } from '@/store/connectivityStore';
 import { useSessionStore } from '@/store/sessionStore';
@@ -16,6 +17,7 @@ void SplashScreen.preventAutoHideAsync();
 /** Keeps the splash screen until the token and cache are restored, then routes by session. */
 export function RootNavigator(): ReactNode {
   useAccount(ACCOUNT_POLL_INTERVALS_MS[useIsOffline() ? 'offline' : 'online']);
+  usePushUnregistration();
   const startPath = useStartPath();
   const isSessionRestored = useSessionStore((state) => state.isRestored);
   const isReady = !useIsRestoring() && isSessionRestored;

@@ -9,6 +9,7 @@ import { syncConnectivity } from '@/api/connectivitySync';
 import { createQueryClient } from '@/api/queryClient';
 import { syncSession } from '@/api/sessionSync';
 import { useServices } from '@/services/services';
+import { resetReportStore } from '@/store/reportStore';
 
 /** The default stores only successful queries, which would empty the cache while offline. */
 function shouldDehydrateQuery({ state }: Query): boolean {
@@ -26,7 +27,12 @@ export function ApiProvider({ children }: PropsWithChildren): ReactNode {
   useEffect(() => {
     return syncSession(services.tokenStorage, async () => {
       queryClient.clear();
-      await persister.removeClient();
+      resetReportStore();
+      await Promise.all([
+        persister.removeClient(),
+        services.fileSharing.deleteSharedFiles(),
+        services.notifications.dismissDelivered(),
+      ]);
     });
   }, [services, queryClient, persister]);
 

@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { sanitizeFileName } from '@/utils/fileNames';
@@ -6,8 +6,14 @@ import type { FileSharing } from '../services';
 
 const A4_SIZE_POINTS = { width: 595, height: 842 };
 
+function getShareDirectory(): Directory {
+  return new Directory(Paths.cache, 'shared');
+}
+
 function writeCacheFile(baseName: string, extension: string, content: string | Uint8Array): File {
-  const file = new File(Paths.cache, `${sanitizeFileName(baseName)}.${extension}`);
+  const directory = getShareDirectory();
+  directory.create({ idempotent: true });
+  const file = new File(directory, `${sanitizeFileName(baseName)}.${extension}`);
   file.create({ overwrite: true });
   file.write(content);
   return file;
@@ -26,5 +32,10 @@ export const fileSharing: FileSharing = {
     const file = writeCacheFile(baseName, 'pdf', await printedFile.bytes());
     printedFile.delete();
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  },
+
+  async deleteSharedFiles() {
+    const directory = getShareDirectory();
+    if (directory.exists) directory.delete();
   },
 };

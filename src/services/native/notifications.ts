@@ -18,6 +18,18 @@ async function createAlertChannel(): Promise<void> {
   });
 }
 
+/** Without a handler, the phone discards a push that arrives while the app is open. */
+export function enableForegroundNotifications(): void {
+  ExpoNotifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+}
+
 export const notifications: Notifications = {
   getPermission: async () => toPermission(await ExpoNotifications.getPermissionsAsync()),
 
@@ -36,4 +48,8 @@ export const notifications: Notifications = {
       return null;
     }
   },
+
+  unregisterDevice: () => ExpoNotifications.unregisterForNotificationsAsync(),
+
+  dismissDelivered: () => ExpoNotifications.dismissAllNotificationsAsync(),
 };
