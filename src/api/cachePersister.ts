@@ -1,14 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { QueryKey } from '@tanstack/react-query';
 import type { PersistedClient, Persister } from '@tanstack/react-query-persist-client';
+import { sortByPriority } from './cachePriority';
 
 /** AsyncStorage on Android cannot read a row above 2 MB. */
 const MAX_CACHE_BYTES = 1_500_000;
 
-/** Every screen depends on these queries, so they are the last to be dropped. */
-const ESSENTIAL_QUERY_NAMES: unknown[] = ['account', 'fleet'];
-
 type PersistedQuery = PersistedClient['clientState']['queries'][number];
+type SerializedQuery = { data: unknown; dataUpdatedAt: number; json: string; byteCount: number };
+
+/** A query keeps one key array for its lifetime, so its entry is released with it. */
+const serializedQueries = new WeakMap<QueryKey, SerializedQuery>();
 
 export function createCachePersister(): Persister {
   return createAsyncStoragePersister({
@@ -18,26 +21,37 @@ export function createCachePersister(): Persister {
   });
 }
 
-/** Keeps the essential queries, then the most recently updated ones that fit in MAX_CACHE_BYTES. */
-export function serializeCache(client: PersistedClient): string {
-  const queries: PersistedQuery[] = [];
+/** Keeps the queries of the highest priority that fit in MAX_CACHE_BYTES. */
+export function serializeCache({ buster, timestamp, clientState }: PersistedClient): string {
+  const queryJsons: string[] = [];
   let remainingBytes = MAX_CACHE_BYTES;
 
-  for (const query of [...client.clientState.queries]
-    .sort(compareByPriority)
-    .map(clearQueryError)) {
-    const byteCount = new TextEncoder().encode(JSON.stringify(query)).length;
+  for (const { json, byteCount } of sortByPriority(clientState.queries).map(serializeQuery)) {
     if (byteCount > remainingBytes) continue;
     remainingBytes -= byteCount;
-    queries.push(query);
+    queryJsons.push(json);
   }
-  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+
+  const clientStateJson = `{"mutations":[],"queries":[${queryJsons.join(',')}]}`;
+  return `{"buster":${JSON.stringify(buster)},"timestamp":${timestamp},"clientState":${clientStateJson}}`;
 }
 
-function compareByPriority(first: PersistedQuery, second: PersistedQuery): number {
-  const getRank = (query: PersistedQuery): number =>
-    Number(ESSENTIAL_QUERY_NAMES.includes(query.queryKey[0]));
-  return getRank(second) - getRank(first) || second.state.dataUpdatedAt - first.state.dataUpdatedAt;
+/** Memoised, because every poll saves the whole cache but updates only one query. */
+function serializeQuery(query: PersistedQuery): SerializedQuery {
+  const { data, dataUpdatedAt } = query.state;
+  const previous = serializedQueries.get(query.queryKey);
+  if (previous && previous.data === data && previous.dataUpdatedAt === dataUpdatedAt)
+    return previous;
+
+  const json = JSON.stringify(clearQueryError(query));
+  const serialized = {
+    data,
+    dataUpdatedAt,
+    json,
+    byteCount: new TextEncoder().encode(json).length,
+  };
+  serializedQueries.set(query.queryKey, serialized);
+  return serialized;
 }
 
 /** A query whose refetch failed is stored as its last good response. */
