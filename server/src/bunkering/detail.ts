@@ -1,4 +1,5 @@
 import type { Database } from '../db/database.js';
+import { createNotFoundError } from '../http/problems.js';
 import { calculatePercentage, roundQuantity } from '../utils/quantities.js';
 import { buildLevelCurve } from './levelCurve.js';
 import { findDropWarnings } from './levelDrops.js';
@@ -19,6 +20,8 @@ export async function getBunkerSession(
 ): Promise<BunkerSession> {
   const session = await getSessionRow(db, companyId, sessionId);
   const tanks = await attachLevels(db, await listSessionTanks(db, sessionId));
+  // The vessel was deleted between the two queries.
+  if (tanks.length === 0) throw createNotFoundError('bunker session', sessionId);
 
   const isActive = session.status === 'active';
   const startLevelM3 = sumLevels(tanks.map((tank) => tank.startLevel));

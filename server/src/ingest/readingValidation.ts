@@ -53,7 +53,13 @@ function validateValue(
     const detail = `value ${value} is outside ${min} to ${max}`;
     return { skipCode: 'value_out_of_range', sensor, detail };
   }
-  const measurement = { value, lat: null, lon: null, sog_kn: null, cog_deg: null };
+  const measurement = {
+    value: flushToZero(value),
+    lat: null,
+    lon: null,
+    sog_kn: null,
+    cog_deg: null,
+  };
   return { skipCode: null, sensor, measurement };
 }
 
@@ -75,7 +81,12 @@ function validatePosition(reading: GatewayReading, sensor: SensorState): Reading
 }
 
 function discardUnavailable(value: number | null, unavailableFrom: number): number | null {
-  return value !== null && value >= 0 && value < unavailableFrom ? value : null;
+  return value !== null && value >= 0 && value < unavailableFrom ? flushToZero(value) : null;
+}
+
+/** PostgreSQL raises an underflow error when it divides a value such as 5e-324. */
+function flushToZero(value: number): number {
+  return Math.abs(value) < Number.EPSILON ? 0 : value;
 }
 
 const MAX_QUOTED_LENGTH = 64;
