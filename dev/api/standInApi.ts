@@ -35,10 +35,13 @@ export function createStandInApi(): StandInApi {
 
       const handler = handlers[operationId];
       if (handler) return handler(request, response, next);
-      response
-        .status(successStatus)
-        .type(path.endsWith('.csv') ? 'csv' : 'json')
-        .send(responses[operationId]);
+
+      const responseBody = responses[operationId];
+      if (path.endsWith('.csv')) {
+        const byteCount = Buffer.byteLength(String(responseBody));
+        response.type('csv').set('X-Uncompressed-Length', String(byteCount));
+      }
+      response.status(successStatus).send(responseBody);
     });
   }
 

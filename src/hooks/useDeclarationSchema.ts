@@ -25,7 +25,7 @@ export function useDeclarationSchema(): z.ZodType<Declaration, DeclarationInput>
   const { locale } = useFormatter();
 
   /** Many notes state the density in kg/L, such as 0.9903. */
-  function normalizeDensity(text: string): string {
+  function convertToKgM3Text(text: string): string {
     const parsed = parseNumberInput(text, locale.numberInput);
     if ('error' in parsed) return text;
 
@@ -34,7 +34,7 @@ export function useDeclarationSchema(): z.ZodType<Declaration, DeclarationInput>
     return isKgPerLitre ? fields.toNumberText(densityKgM3) : text;
   }
 
-  const densityText = z.string().transform(normalizeDensity);
+  const densityText = z.string().transform(convertToKgM3Text);
   return z
     .discriminatedUnion('unit', [
       z.object({

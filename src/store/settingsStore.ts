@@ -5,7 +5,7 @@ import type { Language } from '@/i18n';
 import type { ColorScheme } from '@/theme/tokens';
 import type { StockUnit } from '@/utils/quantityFormat';
 
-export type Settings = {
+type Settings = {
   stockUnit: StockUnit;
   theme: ColorScheme | 'system';
   language: Language | 'system';

@@ -1,11 +1,10 @@
 import type { TFunction } from 'i18next';
 import type { Schema } from '@/api/types';
 import { countSharedDecimals, getSessionDensity } from './bunkerQuantities';
+import { formatMismatch } from './bunkerVerdict';
 import { MIN_DIFFERENCE, roundDistinctly } from './distinctRounding';
 import { countDecimals, type QuantityFormatter, type Unit } from './quantityFormat';
 import type { TimeFormatter } from './timeFormat';
-
-const MISMATCH_TOLERANCE_PCT = 0.5;
 
 export type MessageContext = QuantityFormatter & TimeFormatter & { t: TFunction };
 
@@ -99,9 +98,8 @@ function describeBunkerMismatch(
   };
   if (!details.is_short_delivery) return t('alerts.messages.revisedDelivery', delivery);
 
-  const [mismatchPct] = roundDistinctly(details.mismatch_pct, MISMATCH_TOLERANCE_PCT);
-  const shortfall = formatQuantity(mismatchPct, 'percent', Math.max(1, countDecimals(mismatchPct)));
-  return t('alerts.messages.shortDelivery', { ...delivery, shortfall: shortfall.text });
+  const shortfall = formatMismatch(details, formatQuantity, 1);
+  return t('alerts.messages.shortDelivery', { ...delivery, shortfall });
 }
 
 function describeServiceDue(

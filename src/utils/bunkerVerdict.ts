@@ -6,8 +6,8 @@ import type { QuantityFormatter } from './quantityFormat';
 
 const TOLERANCE_PCT = 0.5;
 
-/** The maximum resolves one litre of the largest declared volume. */
-const PERCENTAGE_DECIMALS = { minimum: 2, maximum: 7 };
+/** Resolves one litre of the largest declared volume. */
+const MAX_PERCENTAGE_DECIMALS = 7;
 
 export type Verdict = 'short' | 'withinTolerance' | 'over' | 'cancelled';
 
@@ -21,18 +21,18 @@ export function getVerdict(session: Session): Verdict {
 }
 
 /** The unsigned percentage, with the decimals that keep it from rounding to the tolerance or to 0. */
-function formatMismatch(
+export function formatMismatch(
   session: Pick<Session, 'declared_m3' | 'delivered_m3' | 'is_short_delivery'>,
   formatQuantity: QuantityFormatter['formatQuantity'],
+  minDecimals = 2,
 ): string {
   // `mismatch_pct` has 3 decimals, which turn 5.001 m³ of 1,000 into exactly 0.5.
   const percentage = Math.abs(1 - session.delivered_m3 / session.declared_m3) * 100;
   const lowerBound = session.is_short_delivery ? TOLERANCE_PCT : 0;
-  const { minimum, maximum } = PERCENTAGE_DECIMALS;
-  const decimals = range(minimum, maximum + 1).find(
+  const decimals = range(minDecimals, MAX_PERCENTAGE_DECIMALS + 1).find(
     (candidate) => Number(percentage.toFixed(candidate)) > lowerBound,
   );
-  return formatQuantity(percentage, 'percent', decimals ?? minimum).text;
+  return formatQuantity(percentage, 'percent', decimals ?? minDecimals).text;
 }
 
 export function describeResult(

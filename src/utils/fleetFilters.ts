@@ -1,5 +1,4 @@
 import type { Schema } from '@/api/types';
-import { containsSearchWords } from './textSearch';
 
 type Vessel = Schema<'VesselSummary'>;
 
@@ -20,11 +19,9 @@ const FILTER_PREDICATES: Record<FleetFilter, (vessel: Vessel) => boolean> = {
 };
 
 /** Returns the matching vessels, most urgent first and otherwise in the server's order by name. */
-export function filterFleet(vessels: Vessel[], filter: FleetFilter, searchText: string): Vessel[] {
+export function filterFleet(vessels: Vessel[], filter: FleetFilter): Vessel[] {
   return vessels
     .filter(FILTER_PREDICATES[filter])
-    .filter(({ name, type, imo }) =>
-      containsSearchWords(`${name} ${type} ${imo ? `IMO${imo}` : ''}`, searchText),
-    )
+
     .sort((first, second) => getAttentionRank(second) - getAttentionRank(first));
 }

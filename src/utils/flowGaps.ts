@@ -1,11 +1,9 @@
 import type { Schema } from '@/api/types';
 import { findIndexRanges } from './indexRanges';
+import type { TimeSpan } from './time';
 
 /** Returns the spans in which none of `engines` has a flow. A gap that is still open ends at `endAt`. */
-export function findFlowGaps(
-  engines: Schema<'EngineConsumption'>[],
-  endAt: string,
-): { startMs: number; endMs: number }[] {
+export function findFlowGaps(engines: Schema<'EngineConsumption'>[], endAt: string): TimeSpan[] {
   // Every engine has the same timestamps.
   const timestamps = engines[0]?.points.map(({ ts }) => ts) ?? [];
   const getTimestampMs = (index: number): number => Date.parse(timestamps[index] ?? endAt);

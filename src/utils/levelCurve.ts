@@ -1,17 +1,13 @@
 import { pairs } from 'd3-array';
 import type { Schema } from '@/api/types';
-import { MS_PER_MINUTE, toEpochMs } from './time';
+import type { SeriesPoint } from './seriesPaths';
+import { MS_PER_MINUTE, toEpochMs, type TimeSpan } from './time';
 
 /** Gives a session that has just started a time axis with at least two ticks. */
 const MIN_SPAN_MS = 2 * MS_PER_MINUTE;
 
-type TimeSpan = { startMs: number; endMs: number };
-
-/** A null value breaks the line. */
-export type PlottedPoint = { timestampMs: number; value: number | null };
-
 type PlottedCurve = TimeSpan & {
-  points: PlottedPoint[];
+  points: SeriesPoint[];
   gaps: TimeSpan[];
   drops: { timestampMs: number; value: number }[];
 };
@@ -31,7 +27,7 @@ export function plotLevelCurve(
   return {
     startMs,
     endMs: Math.max(startMs + MIN_SPAN_MS, points.at(-1)?.timestampMs ?? 0),
-    points: points.flatMap((point): PlottedPoint[] =>
+    points: points.flatMap((point): SeriesPoint[] =>
       point.follows_gap ? [{ timestampMs: point.timestampMs - 1, value: null }, point] : [point],
     ),
     gaps: pairs(points)

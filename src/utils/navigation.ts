@@ -8,7 +8,7 @@ export const VESSEL_TABS = [
   'alerts',
   'maintenance',
 ] as const;
-export type VesselTab = (typeof VESSEL_TABS)[number];
+type VesselTab = (typeof VESSEL_TABS)[number];
 
 /** A screen that a link opened has nothing below it, and returns to the start screen. */
 export function goBack(): void {

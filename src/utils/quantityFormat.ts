@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
-export type StockUnit = 'm3' | 't';
+export const STOCK_UNITS = ['m3', 't'] as const;
+export type StockUnit = (typeof STOCK_UNITS)[number];
 
 /** `text` joins `value` and `unit` for use in a sentence. */
 export type Quantity = { value: string; unit: string; text: string };

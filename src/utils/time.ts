@@ -6,6 +6,8 @@ export const MS_PER_DAY = 24 * MS_PER_HOUR;
 /** An ISO 8601 timestamp or epoch milliseconds. */
 export type Instant = string | number;
 
+export type TimeSpan = { startMs: number; endMs: number };
+
 export function toEpochMs(instant: Instant): number {
   return new Date(instant).getTime();
 }

@@ -8,10 +8,11 @@ import {
   toEpochMs,
   type Instant,
 } from './time';
-import { createZonedClock, type ZonedClock } from './zonedClock';
+import { createZonedClock, resolveTimeZone, type ZonedClock } from './zonedClock';
 
 /** Instants are shown in the company's time zone, on a 24-hour clock. */
 export type TimeFormatter = ZonedClock & {
+  /** The company's time zone, or UTC when the phone does not know it. */
   timeZone: string;
   /** Formats a `YYYY-MM-DD` date: `9 Nov`, with the year unless it is the current one. */
   formatCalendarDate: (date: string, options?: Intl.DateTimeFormatOptions) => string;
@@ -27,7 +28,12 @@ export type TimeFormatter = ZonedClock & {
   formatAge: (instant: Instant, nowMs: number) => string;
 };
 
-export function createTimeFormatter(locale: string, timeZone: string, t: TFunction): TimeFormatter {
+export function createTimeFormatter(
+  locale: string,
+  companyTimeZone: string,
+  t: TFunction,
+): TimeFormatter {
+  const timeZone = resolveTimeZone(companyTimeZone);
   const clock = createZonedClock(timeZone);
   // Constructing an Intl formatter is slow on Hermes.
   const formatsByOptions: Record<string, Intl.DateTimeFormat> = {};

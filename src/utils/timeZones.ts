@@ -11,9 +11,14 @@ export function getPhoneTimeZone(): string | undefined {
   return getCalendars()[0].timeZone ?? undefined;
 }
 
+/** `America/New_York` gives `America/New York`. */
+export function formatTimeZoneName(timeZoneName: string): string {
+  return timeZoneName.replaceAll('_', ' ');
+}
+
 /** `America/Argentina/Buenos_Aires` gives `Buenos Aires`. */
 export function getCityName(timeZoneName: string): string {
-  return timeZoneName.replace(/^.*\//, '').replace(/_/g, ' ');
+  return formatTimeZoneName(timeZoneName).replace(/^.*\//, '');
 }
 
 /** `-210` gives `UTC−03:30`. */

@@ -1,5 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import { toast } from 'sonner-native';
+import { describeError } from '@/i18n/describeError';
 import { playRefusalHaptic, playSuccessHaptic } from './haptics';
 
 // The message is the toast's id, so a repeated message replaces its toast instead of stacking.
@@ -19,4 +20,9 @@ export function showErrorToast(message: string): void {
 export function announceError(message: string): void {
   playRefusalHaptic();
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** Shows why a request or another action failed. */
+export function showFailureToast(error: unknown): void {
+  showErrorToast(describeError(error));
 }

@@ -10,6 +10,16 @@ export type ZonedClock = {
   toTimestamp: (wallClock: WallClock) => string;
 };
 
+/** Returns UTC when the phone's time zone database, which can be older than the server's, lacks `timeZone`. */
+export function resolveTimeZone(timeZone: string): string {
+  try {
+    new Intl.DateTimeFormat('en-GB', { timeZone });
+    return timeZone;
+  } catch {
+    return 'UTC';
+  }
+}
+
 /** Uses only `Intl.DateTimeFormat.format`: `formatToParts` and dayjs zones are unreliable on Hermes. */
 export function createZonedClock(timeZone: string): ZonedClock {
   const numericFormat = new Intl.DateTimeFormat('en-GB', {

@@ -1,11 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { useReportStore } from '@/store/reportStore';
 import { buildFleetReport, buildFleetReportItem } from '../../dev/api/fixtures/reports';
 import { buildFleet, buildVessel } from '../../dev/api/fixtures/vessels';
 import { fillFields, pressControl, waitForRequest } from '../support/actions';
 import { api, renderApp } from '../support/renderApp';
-
-beforeEach(() => useReportStore.setState(useReportStore.getInitialState()));
 
 /** "Tug N" has the id `vessel-N`. Fuel rises and distance falls with N. */
 function setFleetSize(vesselCount) {

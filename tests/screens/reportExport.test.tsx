@@ -13,6 +13,15 @@ async function exportReport(receivedBody = CSV) {
   await pressControl('Export CSV');
 }
 
+it("shares the server's CSV", async () => {
+  renderApp('/reports');
+
+  await pressControl('Export CSV');
+
+  await waitFor(() => expect(services.fileSharing.shareCsv).toHaveBeenCalled());
+  expect(services.fileSharing.shareCsv.mock.lastCall[1]).toContain('Sea Tern,52310,984,53.161');
+});
+
 it.each([
   ['with', CSV],
   ['without', CSV.slice(1)],

@@ -2,12 +2,6 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildFleet, buildVessel } from '../../dev/api/fixtures/vessels';
 import { api, renderApp, services } from './renderApp';
 
-// The library's mock lacks the flag that its default export, the non-modal sheet, needs.
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
-
 export function getMapProps() {
   return screen.UNSAFE_getByType(services.MapView).props;
 }

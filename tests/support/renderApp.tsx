@@ -6,6 +6,7 @@ import { getMockContext } from 'expo-router/testing-library';
 import { toast } from 'sonner-native';
 import { ServicesContext } from '@/services/services';
 import { useConnectivityStore } from '@/store/connectivityStore';
+import { resetReportStore } from '@/store/reportStore';
 import { useSessionStore } from '@/store/sessionStore';
 import { useSettingsStore } from '@/store/settingsStore';
 import { FIXTURE_TIME } from '../../dev/api/fixtures/time';
@@ -41,6 +42,7 @@ afterEach(async () => {
 export function renderApp(path = '/') {
   useSessionStore.setState(useSessionStore.getInitialState());
   useConnectivityStore.setState(useConnectivityStore.getInitialState());
+  resetReportStore();
   return render(
     <ServicesContext value={services}>
       <ExpoRoot context={getMockContext('./app')} location={path} />

@@ -2,6 +2,10 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import fc from 'fast-check';
+import { Headers, Request, Response } from 'whatwg-fetch';
+
+// A phone has these classes from React Native's polyfill, which differs from Node's implementation.
+Object.assign(globalThis, { Headers, Request, Response });
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 // expo-router's testing library installs this mock by its path, and it lacks `useReducedMotion`.
@@ -13,7 +17,11 @@ jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
-jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
+// The library's mock lacks the flag that its default export, the non-modal sheet, needs.
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

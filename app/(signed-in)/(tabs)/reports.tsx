@@ -10,15 +10,17 @@ import { VesselPickerButton } from '@/components/reports/VesselPickerButton';
 import { VesselReport } from '@/components/reports/VesselReport';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { useAccount } from '@/hooks/useAccount';
 import { useFleet } from '@/hooks/useFleet';
-import { useFormatter } from '@/hooks/useFormatter';
 import { usePeriodSelection } from '@/hooks/usePeriodSelection';
 import { useReportExport } from '@/hooks/useReportExport';
 import { useReportVessel } from '@/hooks/useReportVessel';
+import { formatTimeZoneName } from '@/utils/timeZones';
 
 export default function ReportsRoute(): ReactNode {
   const { t } = useTranslation();
-  const { timeZone } = useFormatter();
+  // The server sets the periods, so this holds even when the phone does not know the zone.
+  const timeZone = useAccount().data?.company?.time_zone;
   const fleetQuery = useFleet();
   const vessels = fleetQuery.data?.items ?? [];
   const hasVessels = vessels.length > 0;
@@ -30,7 +32,7 @@ export default function ReportsRoute(): ReactNode {
     <Screen
       variant="tab"
       title={t('common.tabs.reports')}
-      subtitle={t('reports.timeZone', { timeZone: timeZone.replaceAll('_', ' ') })}
+      subtitle={timeZone && t('reports.timeZone', { timeZone: formatTimeZoneName(timeZone) })}
       action={
         hasVessels && (
           <IconButton

@@ -16,9 +16,11 @@ type CompanyRowsProps = { company: Schema<'Company'> };
 
 export function CompanyRows({ company }: CompanyRowsProps): ReactNode {
   const { t } = useTranslation();
-  const { getOffsetMs } = useFormatter();
+  const { getOffsetMs, timeZone } = useFormatter();
   const nowMs = useCurrentTime(MS_PER_MINUTE);
   const utcOffset = formatUtcOffset(getOffsetMs(nowMs) / MS_PER_MINUTE);
+  const zoneDetail =
+    timeZone === company.time_zone ? utcOffset : t('account.timeZone.unknownToPhone');
 
   return (
     <>
@@ -33,7 +35,7 @@ export function CompanyRows({ company }: CompanyRowsProps): ReactNode {
         <Row
           icon={Globe}
           title={t('account.timeZone.title')}
-          subtitle={`${getCityName(company.time_zone)} · ${utcOffset}`}
+          subtitle={`${getCityName(company.time_zone)} · ${zoneDetail}`}
           requiresConnection
           onPress={() => router.push('/company/time-zone')}
         />

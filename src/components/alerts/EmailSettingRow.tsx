@@ -8,8 +8,7 @@ import type { Schema } from '@/api/types';
 import { Banner } from '@/components/ui/Banner';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useApiMutation } from '@/hooks/useApiMutation';
-import { describeError } from '@/i18n/describeError';
-import { showErrorToast } from '@/utils/toasts';
+import { showFailureToast } from '@/utils/toasts';
 
 type EmailSettingRowProps = { account: Schema<'Account'> };
 
@@ -20,7 +19,7 @@ export function EmailSettingRow({ account }: EmailSettingRowProps): ReactNode {
     (api, body: { alert_emails_enabled: boolean }) => api.PATCH('/me', { body }),
     {
       onSuccess: (updatedAccount) => queryClient.setQueryData(['account'], updatedAccount),
-      onError: (error) => showErrorToast(describeError(error)),
+      onError: showFailureToast,
     },
   );
   const { alert_emails_enabled: isChecked } = updateAccount.isPending

@@ -11,9 +11,8 @@ import { useApiMutation } from '@/hooks/useApiMutation';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useResetCodeRequest } from '@/hooks/useResetCodeRequest';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
-import { describeError } from '@/i18n/describeError';
 import { setSessionToken } from '@/store/sessionStore';
-import { showErrorToast, showSuccessToast } from '@/utils/toasts';
+import { showFailureToast, showSuccessToast } from '@/utils/toasts';
 import { FormIntro } from './FormIntro';
 import { NewPasswordField } from './NewPasswordField';
 
@@ -50,7 +49,7 @@ export function ResetPasswordForm({ email }: ResetPasswordFormProps): ReactNode 
         form.resetField('reset_code');
         showSuccessToast(t('auth.reset.resent'));
       },
-      onError: (error) => showErrorToast(describeError(error)),
+      onError: showFailureToast,
     });
   }
 

@@ -1,15 +1,12 @@
-import { area, line } from 'd3-shape';
 import { useId, type ReactNode } from 'react';
 import { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import type { FillColor } from '@/components/ui/colorClasses';
 import { useColors } from '@/theme/ThemeContext';
 import { findIndexRanges } from '@/utils/indexRanges';
+import { buildSeriesPaths, hasValue, type SeriesPoint } from '@/utils/seriesPaths';
 import { PLOT_BOTTOM, type LinearScale } from './chartLayout';
 
 const DENSE_POINT_COUNT = 120;
-
-/** A null value breaks the line. */
-export type SeriesPoint = { timestampMs: number; value: number | null };
 
 export type Series = {
   color: FillColor;
@@ -22,9 +19,11 @@ type SeriesPathProps = { series: Series; timeScale: LinearScale; valueScale: Lin
 export function SeriesPath({ series, timeScale, valueScale }: SeriesPathProps): ReactNode {
   const color = useColors()[series.color];
   const gradientId = useId();
-  const getX = (point: SeriesPoint): number => timeScale(point.timestampMs);
-  const getY = (point: SeriesPoint): number => valueScale(point.value ?? 0);
-  const hasValue = (point: SeriesPoint): boolean => point.value !== null;
+  const { linePath, areaPath } = buildSeriesPaths(series.points, {
+    timeScale,
+    valueScale,
+    bottom: PLOT_BOTTOM,
+  });
   // A point without a neighbour has no line segment to show it.
   const isolatedPoints = findIndexRanges(series.points, hasValue)
     .filter(({ startIndex, endIndex }) => endIndex - startIndex === 1)
@@ -38,14 +37,9 @@ export function SeriesPath({ series, timeScale, valueScale }: SeriesPathProps): 
           <Stop offset="1" stopColor={color} stopOpacity={0.02} />
         </LinearGradient>
       </Defs>
-      {series.appearance === 'area' && (
-        <Path
-          d={area(getX, PLOT_BOTTOM, getY).defined(hasValue)(series.points) ?? ''}
-          fill={`url(#${gradientId})`}
-        />
-      )}
+      {series.appearance === 'area' && <Path d={areaPath} fill={`url(#${gradientId})`} />}
       <Path
-        d={line(getX, getY).defined(hasValue)(series.points) ?? ''}
+        d={linePath}
         fill="none"
         stroke={color}
         strokeWidth={series.points.length > DENSE_POINT_COUNT ? 1.5 : 2}
@@ -53,8 +47,14 @@ export function SeriesPath({ series, timeScale, valueScale }: SeriesPathProps): 
         strokeLinecap="round"
         strokeDasharray={series.appearance === 'dashed' ? '4 5' : undefined}
       />
-      {isolatedPoints.map((point) => (
-        <Circle key={point.timestampMs} cx={getX(point)} cy={getY(point)} r={2.5} fill={color} />
+      {isolatedPoints.map(({ timestampMs, value }) => (
+        <Circle
+          key={timestampMs}
+          cx={timeScale(timestampMs)}
+          cy={valueScale(value ?? 0)}
+          r={2.5}
+          fill={color}
+        />
       ))}
     </>
   );

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Circle } from 'react-native-svg';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useColors } from '@/theme/ThemeContext';
+import type { TimeSpan } from '@/utils/time';
 import { createTimeTicks } from '@/utils/timeTicks';
 import { ChartCursor } from './ChartCursor';
 import { ChartFrame } from './ChartFrame';
@@ -14,8 +15,6 @@ import { ReferenceLine } from './ReferenceLine';
 import { SeriesPath, type Series } from './SeriesPath';
 
 const TIME_TICK_COUNT = 5;
-
-type TimeSpan = { startMs: number; endMs: number };
 
 type TimeSeriesChartProps = TimeSpan & {
   /** Spoken in place of the chart. */

@@ -10,11 +10,11 @@ import { ChipRow } from '@/components/ui/ChipRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
 import type { RefreshHandler } from '@/hooks/useRefreshControl';
+import { useVesselSearch } from '@/hooks/useVesselSearch';
 import { filterFleet, FLEET_FILTERS, type FleetFilter } from '@/utils/fleetFilters';
 import { FleetSummaryCard } from './FleetSummaryCard';
 import { VesselCard } from './VesselCard';
 
-const MIN_SEARCHABLE_VESSEL_COUNT = 8;
 const NO_MATCH_ICONS = { all: Search, attention: CircleCheck, bunkering: Fuel };
 
 type FleetListProps = { fleet: Schema<'Fleet'>; onRefresh: RefreshHandler };
@@ -22,8 +22,7 @@ type FleetListProps = { fleet: Schema<'Fleet'>; onRefresh: RefreshHandler };
 export function FleetList({ fleet, onRefresh }: FleetListProps): ReactNode {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<FleetFilter>('all');
-  const [searchText, setSearchText] = useState('');
-  const isSearchable = fleet.items.length >= MIN_SEARCHABLE_VESSEL_COUNT || searchText !== '';
+  const { searchText, setSearchText, isSearchable, matchingVessels } = useVesselSearch(fleet.items);
   const noMatchCause = searchText.trim() ? 'all' : filter;
 
   const header = (
@@ -44,7 +43,7 @@ export function FleetList({ fleet, onRefresh }: FleetListProps): ReactNode {
 
   return (
     <CardList
-      data={filterFleet(fleet.items, filter, searchText)}
+      data={filterFleet(matchingVessels, filter)}
       keyExtractor={(vessel) => vessel.id}
       renderItem={({ item }) => <VesselCard vessel={item} />}
       ListHeaderComponent={header}

@@ -7,9 +7,8 @@ import type { Schema } from '@/api/types';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { useApiMutation } from '@/hooks/useApiMutation';
-import { describeError } from '@/i18n/describeError';
 import { playSelectionHaptic } from '@/utils/haptics';
-import { showErrorToast } from '@/utils/toasts';
+import { showFailureToast } from '@/utils/toasts';
 
 type NoteCheckboxProps = { note: Schema<'Note'> };
 
@@ -22,7 +21,7 @@ export function NoteCheckbox({ note }: NoteCheckboxProps): ReactNode {
     {
       // The returned promise keeps the mutation pending until both lists have the change.
       onSuccess: () => queryClient.invalidateQueries({ queryKey: ['notes'] }),
-      onError: (error) => showErrorToast(describeError(error)),
+      onError: showFailureToast,
       refetchType: 'none',
     },
   );

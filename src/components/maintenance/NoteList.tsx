@@ -5,12 +5,11 @@ import { View } from 'react-native';
 import type { Schema } from '@/api/types';
 import { QueryContent } from '@/components/query/QueryContent';
 import { CardList } from '@/components/ui/CardList';
+import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { Section } from '@/components/ui/Section';
-import { useBottomInset } from '@/hooks/useBottomInset';
 import { useNotes } from '@/hooks/useNotes';
 import { loadNextPage } from '@/hooks/usePagedQuery';
 import { usePermissions } from '@/hooks/usePermissions';
-import { SCREEN_GUTTER } from '@/theme/tokens';
 import { mergeNotes } from '@/utils/maintenanceNotes';
 import { AddNoteButton } from './AddNoteButton';
 import { EmptyNotes } from './EmptyNotes';
@@ -22,7 +21,6 @@ type NoteListProps = { vesselId: string };
 export function NoteList({ vesselId }: NoteListProps): ReactNode {
   const { t } = useTranslation();
   const { canOperate } = usePermissions();
-  const paddingBottom = useBottomInset() + SCREEN_GUTTER;
   const open = useNotes(vesselId, 'open');
   const completed = useNotes(vesselId, 'completed');
   const hasMoreOpenNotes = open.query.hasNextPage;
@@ -64,9 +62,9 @@ export function NoteList({ vesselId }: NoteListProps): ReactNode {
               onRefresh={refetchNotes}
             />
             {canOperate && (
-              <View className="px-4" style={{ paddingBottom }}>
+              <ScreenFooter>
                 <AddNoteButton vesselId={vesselId} />
-              </View>
+              </ScreenFooter>
             )}
           </>
         )

@@ -1,5 +1,5 @@
 import Search from 'lucide-react-native/icons/search';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schema } from '@/api/types';
@@ -10,11 +10,9 @@ import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
-import { containsSearchWords } from '@/utils/textSearch';
+import { useVesselSearch } from '@/hooks/useVesselSearch';
 import { ListReasonBanner, type ListReason } from './ListReasonBanner';
 import { PositionCard } from './PositionCard';
-
-const MIN_SEARCHABLE_VESSEL_COUNT = 8;
 
 type FleetCoordinateListProps = {
   fleetQuery: QueryState<Schema<'Fleet'>>;
@@ -29,10 +27,9 @@ export function FleetCoordinateList({
   action,
 }: FleetCoordinateListProps): ReactNode {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
   const vessels = fleetQuery.data?.items ?? [];
   const locatedCount = vessels.filter(({ position }) => position).length;
-  const isSearchable = vessels.length >= MIN_SEARCHABLE_VESSEL_COUNT || searchText !== '';
+  const { searchText, setSearchText, isSearchable, matchingVessels } = useVesselSearch(vessels);
 
   const header = (
     <View className="gap-3">
@@ -48,7 +45,7 @@ export function FleetCoordinateList({
   );
   const list = (
     <CardList
-      data={vessels.filter(({ name }) => containsSearchWords(name, searchText))}
+      data={matchingVessels}
       keyExtractor={(vessel) => vessel.id}
       renderItem={({ item }) => <PositionCard vessel={item} />}
       ListHeaderComponent={reason || isSearchable ? header : null}

@@ -1,32 +1,24 @@
-import { clsx } from 'clsx';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schema } from '@/api/types';
 import { Badge } from '@/components/ui/Badge';
+import { CardSegment } from '@/components/ui/CardSegment';
 import { QuantityText } from '@/components/ui/QuantityText';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 
 type TrackPointRowProps = { point: Schema<'TrackPoint'>; index: number; rowCount: number };
 
-/** Adjacent rows form one card. They run newest first, so the gap before `point` is shown below it. */
+/** Rows run newest first, so the gap before `point` is shown below it. */
 export function TrackPointRow({ point, index, rowCount }: TrackPointRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatCoordinate, formatDayAndTime, formatQuantity } = useFormatter();
 
   return (
-    <View
-      accessible
-      className={clsx(
-        'bg-card px-4',
-        index === 0 && 'rounded-t-card',
-        index === rowCount - 1 && 'rounded-b-card',
-      )}
-    >
-      {index > 0 && <View className="h-px bg-border" />}
-      <View className="flex-row items-center gap-3 py-3">
+    <CardSegment rowIndex={index} rowCount={rowCount}>
+      <View accessible className="flex-row items-center gap-3 py-3">
         <View className="flex-1">
           <Text isNumeric>{formatCoordinate(point)}</Text>
           <Text variant="caption" color="muted">
@@ -40,6 +32,6 @@ export function TrackPointRow({ point, index, rowCount }: TrackPointRowProps): R
           <Badge tone="warning" icon={RouteOff} label={t('map.track.gap')} />
         </View>
       )}
-    </View>
+    </CardSegment>
   );
 }

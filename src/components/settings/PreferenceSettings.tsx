@@ -8,9 +8,8 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import type { Language } from '@/i18n';
 import { updateSettings, useSettingsStore } from '@/store/settingsStore';
+import { STOCK_UNITS } from '@/utils/quantityFormat';
 import { PickerRow } from './PickerRow';
-
-const STOCK_UNITS = ['m3', 't'] as const;
 
 /** Each language is named in itself, so that a user can find it from any other. */
 const LANGUAGE_OPTIONS: Option<Language>[] = [

@@ -12,8 +12,7 @@ import { ValueRow } from '@/components/ui/ValueRow';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useFormatter } from '@/hooks/useFormatter';
-import { describeError } from '@/i18n/describeError';
-import { showErrorToast, showSuccessToast } from '@/utils/toasts';
+import { showFailureToast, showSuccessToast } from '@/utils/toasts';
 import { InviteCodeSheet } from './InviteCodeSheet';
 
 type InviteSheetProps = { invite: Schema<'Invite'>; onClose: () => void };
@@ -24,7 +23,7 @@ export function InviteSheet({ invite, onClose }: InviteSheetProps): ReactNode {
   const revokeSheet = useDisclosure();
   const resendInvite = useApiMutation(
     (api) => api.POST('/team/invites/{id}/resend', withId(invite.id)),
-    { onError: (error) => showErrorToast(describeError(error)) },
+    { onError: showFailureToast },
   );
   const revokeInvite = useApiMutation(
     (api) => api.DELETE('/team/invites/{id}', withId(invite.id)),

@@ -5,9 +5,8 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { useAccount } from '@/hooks/useAccount';
 import { useApiMutation } from '@/hooks/useApiMutation';
-import { describeError } from '@/i18n/describeError';
 import { goBack } from '@/utils/navigation';
-import { showErrorToast, showSuccessToast } from '@/utils/toasts';
+import { showFailureToast, showSuccessToast } from '@/utils/toasts';
 import { RoleOptions } from './RoleOptions';
 
 type RoleEditorProps = { member: Schema<'Member'>; onSaved: () => void };
@@ -27,7 +26,7 @@ export function RoleEditor({ member, onSaved }: RoleEditorProps): ReactNode {
         showSuccessToast(
           t('team.member.roleChanged', { role: t(`team.roles.${saved.role}.name`) }),
         ),
-      onError: (error) => showErrorToast(describeError(error)),
+      onError: showFailureToast,
     },
   );
 

@@ -1,8 +1,7 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { describeError } from '@/i18n/describeError';
-import { showErrorToast } from '@/utils/toasts';
+import { showFailureToast } from '@/utils/toasts';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 
@@ -33,7 +32,7 @@ export function ConfirmSheet({
     try {
       await onConfirm();
     } catch (error) {
-      showErrorToast(describeError(error));
+      showFailureToast(error);
     }
     sheetProps.onClose();
   }

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { RefreshHandler } from '@/hooks/useRefreshControl';
 import { CardList } from './CardList';
+import { CardSegment } from './CardSegment';
 import { Section } from './Section';
 
 /** Each row needs a `key`. Rows unmount off screen, so they keep no state. */
@@ -12,20 +13,17 @@ type ListItem = { row: ReactElement; rowIndex: number; group: Group; groupIndex:
 
 function renderItem({ item }: { item: ListItem }): ReactElement {
   const { row, rowIndex, group, groupIndex } = item;
-  const isFirst = rowIndex === 0;
-  const isLast = rowIndex === group.rows.length - 1;
+
   return (
     <>
-      {isFirst && group.title !== undefined && (
+      {rowIndex === 0 && group.title !== undefined && (
         <View className={clsx('pb-2', groupIndex > 0 && 'pt-3')}>
           <Section title={group.title} />
         </View>
       )}
-      <View
-        className={clsx('bg-card px-4', isFirst && 'rounded-t-card', isLast && 'rounded-b-card')}
-      >
-        <View className={clsx('border-border', !isFirst && 'border-t')}>{row}</View>
-      </View>
+      <CardSegment rowIndex={rowIndex} rowCount={group.rows.length}>
+        {row}
+      </CardSegment>
     </>
   );
 }

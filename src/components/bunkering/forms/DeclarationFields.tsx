@@ -6,9 +6,8 @@ import type { Schema } from '@/api/types';
 import { NumberField } from '@/components/forms/NumberField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { BunkerForm } from '@/hooks/useBunkerForm';
+import { STOCK_UNITS } from '@/utils/quantityFormat';
 import { ConversionFields } from './ConversionFields';
-
-const UNITS = ['m3', 't'] as const;
 
 type DeclarationFieldsProps = { form: BunkerForm; fuelType: Schema<'Vessel'>['fuel_type'] };
 
@@ -23,7 +22,10 @@ export function DeclarationFields({ form, fuelType }: DeclarationFieldsProps): R
     <>
       {fuelType !== 'LNG' && (
         <SegmentedControl
-          options={UNITS.map((value) => ({ value, label: t(`bunkering.form.units.${value}`) }))}
+          options={STOCK_UNITS.map((value) => ({
+            value,
+            label: t(`bunkering.form.units.${value}`),
+          }))}
           selectedValue={unit}
           onSelect={setUnit}
         />

@@ -1,8 +1,8 @@
 import { scaleLinear } from 'd3-scale';
-import { area, line } from 'd3-shape';
 import { createValueAxis } from '@/components/charts/chartLayout';
 import { html, type Html } from '@/utils/html';
-import { plotLevelCurve, type PlottedPoint } from '@/utils/levelCurve';
+import { plotLevelCurve } from '@/utils/levelCurve';
+import { buildSeriesPaths } from '@/utils/seriesPaths';
 import { createTimeTicks } from '@/utils/timeTicks';
 import type { StatementContext } from './statementContext';
 
@@ -22,9 +22,11 @@ export function renderLevelChart(
   const levelScale = scale.range([bottom, top]);
   const timeScale = scaleLinear([curve.startMs, curve.endMs], [left, right]);
 
-  const getX = (point: PlottedPoint): number => timeScale(point.timestampMs);
-  const getY = (point: PlottedPoint): number => levelScale(point.value ?? 0);
-  const hasValue = (point: PlottedPoint): boolean => point.value !== null;
+  const { linePath, areaPath } = buildSeriesPaths(curve.points, {
+    timeScale,
+    valueScale: levelScale,
+    bottom,
+  });
   const declaredY = levelScale(session.declared_level_m3);
 
   const levelTicks = ticks.map(
@@ -41,16 +43,22 @@ export function renderLevelChart(
     return html`<path class="gap" d="M${gapLeft} ${top}H${gapRight}V${bottom}H${gapLeft}Z" />`;
   });
   const dropMarkers = curve.drops.map(
-    (drop) => html`<circle class="drop" cx="${getX(drop)}" cy="${getY(drop)}" r="3.5" />`,
+    ({ timestampMs, value }) =>
+      html`<circle
+        class="drop"
+        cx="${timeScale(timestampMs)}"
+        cy="${levelScale(value)}"
+        r="3.5"
+      />`,
   );
 
   return html`<svg viewBox="0 0 ${WIDTH} ${height}">
     ${gapBands}
-    <path class="area" d="${area(getX, bottom, getY).defined(hasValue)(curve.points) ?? ''}" />
+    <path class="area" d="${areaPath}" />
     ${levelTicks} ${timeTicks}
     <path class="declared" d="M${left} ${declaredY}H${right}" />
     <text x="${left + 4}" y="${declaredY + 11}">${t('bunkering.declared')}</text>
-    <path class="level" d="${line(getX, getY).defined(hasValue)(curve.points) ?? ''}" />
+    <path class="level" d="${linePath}" />
     ${dropMarkers}
   </svg>`;
 }

@@ -1,8 +1,9 @@
 import type { TFunction } from 'i18next';
 import type { Schema } from '@/api/types';
 import type { QuantityFormatter } from '@/utils/quantityFormat';
-import { toEpochMs, type Instant } from '@/utils/time';
+import { MS_PER_MINUTE, toEpochMs, type Instant } from '@/utils/time';
 import type { TimeFormatter } from '@/utils/timeFormat';
+import { formatUtcOffset } from '@/utils/timeZones';
 
 const FULL_DATE_OPTIONS = { day: 'numeric', month: 'short', year: 'numeric' } as const;
 
@@ -17,8 +18,6 @@ export type StatementContext = {
 /** `2 Mar 2025 08:15 UTC+07:00`, which a reader in another place and year cannot mistake. */
 export function formatFullInstant(instant: Instant, formatter: TimeFormatter): string {
   const { date, time } = formatter.toWallClock(instant);
-  const offsetMs = formatter.getOffsetMs(toEpochMs(instant));
-  const offset = new Date(Math.abs(offsetMs)).toISOString().slice(11, 16);
-  const zone = `UTC${offsetMs < 0 ? '−' : '+'}${offset}`;
+  const zone = formatUtcOffset(formatter.getOffsetMs(toEpochMs(instant)) / MS_PER_MINUTE);
   return `${formatter.formatCalendarDate(date, FULL_DATE_OPTIONS)} ${time} ${zone}`;
 }
