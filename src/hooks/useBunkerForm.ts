@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import inputLimits from '@/api/inputLimits.json';
 import type { Schema } from '@/api/types';
+import type { TimeSpanInput } from '@/utils/timeSpan';
 import {
   useDeclarationSchema,
   type Declaration,
@@ -12,18 +13,15 @@ import { useValidatedForm, type ValidatedForm } from './useValidatedForm';
 
 type NoteFieldName = 'port' | 'supplier' | 'note_number' | 'sulphur_pct' | 'sample_seal_number';
 
-/** The time fields have the request's names, so that the server's errors land on them. */
-type PeriodInput = Record<'start_date' | 'started_at' | 'end_date' | 'ended_at', string>;
-
 export type BunkerInput = DeclarationInput &
-  PeriodInput &
+  TimeSpanInput &
   Record<NoteFieldName, string> & { tank_ids: string[] };
 
 type BunkerValues = {
   tankIds: string[];
   declaration: Declaration;
   note: Pick<Schema<'NewBunkerSession'>, NoteFieldName>;
-  period: PeriodInput;
+  period: TimeSpanInput;
 };
 
 export type BunkerForm = ValidatedForm<BunkerInput, BunkerValues>;

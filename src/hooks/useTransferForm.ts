@@ -5,6 +5,7 @@ import inputLimits from '@/api/inputLimits.json';
 import type { Schema } from '@/api/types';
 import { goBack } from '@/utils/navigation';
 import { MS_PER_MINUTE } from '@/utils/time';
+import { toTimestampSpan, type TimeSpanInput } from '@/utils/timeSpan';
 import { showSuccessToast } from '@/utils/toasts';
 import { useApiMutation } from './useApiMutation';
 import { useCurrentTime } from './useCurrentTime';
@@ -12,10 +13,10 @@ import { useFieldSchemas } from './useFieldSchemas';
 import { useFormatter } from './useFormatter';
 import { useValidatedForm, type ValidatedForm } from './useValidatedForm';
 
-/** `started_at` and `ended_at` hold the time of day, and `volume_m3` is in the user's stock unit. */
-type TransferFields = Record<keyof Schema<'NewTransfer'> | 'start_date' | 'end_date', string>;
+/** `volume_m3` is in the user's stock unit. */
+type TransferFields = TimeSpanInput & { recipient: string; volume_m3: string };
 
-export type TransferFormState = ValidatedForm<TransferFields, Schema<'NewTransfer'>>;
+type TransferFormState = ValidatedForm<TransferFields, Schema<'NewTransfer'>>;
 
 /** The form starts with the times of `loss`, if there is one. */
 export function useTransferForm(
@@ -47,8 +48,7 @@ export function useTransferForm(
       .transform((values) => ({
         recipient: values.recipient,
         volume_m3: values.volume_m3 / convertStock(1, vessel.density_kg_m3),
-        started_at: toTimestamp({ date: values.start_date, time: values.started_at }),
-        ended_at: toTimestamp({ date: values.end_date, time: values.ended_at }),
+        ...toTimestampSpan(values, toTimestamp),
       })),
     defaultValues: {
       recipient: '',

@@ -10,7 +10,7 @@ import {
 import type { z } from 'zod';
 import { ApiError } from '@/api/ApiError';
 import { describeError } from '@/i18n/describeError';
-import { playRefusalHaptic } from '@/utils/haptics';
+import { playErrorHaptic } from '@/utils/haptics';
 import { announceError, showErrorToast } from '@/utils/toasts';
 
 const REFUSAL_STATUSES = [403, 409];
@@ -30,7 +30,7 @@ type ValidatedFormOptions<Fields extends FieldValues, Output> = {
   fieldsByErrorCode?: Record<string, NoInfer<FieldPath<Fields>>>;
 };
 
-/** A form whose field names match the request body, so that server errors land on their fields. */
+/** A form whose field names match the request body, so that server errors map to their fields. */
 export function useValidatedForm<Fields extends FieldValues, Output>({
   schema,
   defaultValues,
@@ -62,10 +62,7 @@ export function useValidatedForm<Fields extends FieldValues, Output>({
   async function submit(): Promise<void> {
     if (isSubmittingRef.current) return;
     isSubmittingRef.current = true;
-    await form.handleSubmit(
-      (values) => onSubmit(values).catch(showSubmitError),
-      playRefusalHaptic,
-    )();
+    await form.handleSubmit((values) => onSubmit(values).catch(showSubmitError), playErrorHaptic)();
     isSubmittingRef.current = false;
   }
 

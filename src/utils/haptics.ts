@@ -11,6 +11,6 @@ export function playSuccessHaptic(): void {
   Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success).catch(ignoreFailure);
 }
 
-export function playRefusalHaptic(): void {
+export function playErrorHaptic(): void {
   Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error).catch(ignoreFailure);
 }

@@ -54,7 +54,7 @@ export function isStockStep({ name }: WaterfallStep): boolean {
   return name === 'opening' || name === 'closing';
 }
 
-/** Maps a level to a percentage. It starts above 0 where a large stock would dwarf the changes. */
+/** Maps a level to a percentage. It starts above 0 where a large stock would hide the changes. */
 export function createWaterfallScale(steps: WaterfallStep[]): ScaleLinear<number, number> {
   const [lowest = 0, highest = 0] = extent(steps, (step) => step.levels?.[1]);
   const margin = Math.max(highest - lowest, 1) * AXIS_MARGIN_RATIO;

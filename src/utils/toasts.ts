@@ -1,7 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 import { toast } from 'sonner-native';
 import { describeError } from '@/i18n/describeError';
-import { playRefusalHaptic, playSuccessHaptic } from './haptics';
+import { playErrorHaptic, playSuccessHaptic } from './haptics';
 
 // The message is the toast's id, so a repeated message replaces its toast instead of stacking.
 
@@ -18,7 +18,7 @@ export function showErrorToast(message: string): void {
 
 /** Vibrates and speaks `message`. iOS has no live regions, so it announces no new text by itself. */
 export function announceError(message: string): void {
-  playRefusalHaptic();
+  playErrorHaptic();
   AccessibilityInfo.announceForAccessibility(message);
 }
 

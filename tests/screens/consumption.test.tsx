@@ -33,7 +33,7 @@ it('requests the chosen period', async () => {
   expect(api.listRequests('getConsumption').at(-1).query).toEqual({ period: '7d' });
 });
 
-it('explains partial coverage one tap away', async () => {
+it('explains partial coverage in a sheet', async () => {
   renderConsumption({ coverage_pct: 99.97 });
 
   await pressControl('99.9% coverage');
@@ -89,7 +89,7 @@ describe('speed and consumption', () => {
       'One knot slower would have saved 9,000 L (20.0%) over 900 nm, and taken 10.0 h longer.',
     ],
     [-500, /would not have saved fuel/],
-  ])('words a saving of %s L', async (savedFuelL, expectedText) => {
+  ])('describes a saving of %s L', async (savedFuelL, expectedText) => {
     const slowdown = buildSlowdown({ saved_fuel_l: savedFuelL });
     api.responses.getSpeedProfile = buildSpeedProfile({ one_knot_slower: slowdown });
 

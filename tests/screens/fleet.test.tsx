@@ -11,7 +11,7 @@ const buildTug = (number, overrides = {}) =>
 const findTugNames = async () =>
   (await screen.findAllByText(/^Tug \d/)).map((text) => text.props.children);
 
-it('lists low fuel first, then open alerts, then silent vessels', async () => {
+it('lists low fuel first, then open alerts, then stale vessels', async () => {
   api.responses.getFleet = buildFleet([
     buildTug(1),
     buildTug(2, { status: 'stale' }),

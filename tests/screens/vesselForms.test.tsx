@@ -88,7 +88,7 @@ describe('equipment', () => {
     expect((await waitForRequest('createEngine')).body.hours_at_last_service).toBeNull();
   });
 
-  it("words a device's last error", async () => {
+  it("describes a device's last error", async () => {
     const lastError = {
       code: 'level_out_of_range',
       equipment_name: '1 Port',

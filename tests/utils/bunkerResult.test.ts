@@ -51,7 +51,7 @@ describe('verdict', () => {
     [20, 0.1, '0.1\u00A0m³ (0.50%) less than declared, within the 0.5% tolerance.'],
     [100, 0, 'The delivery matches the declared quantity.'],
     [100, -0.002, '0.002\u00A0m³ (0.002%) more than declared.'],
-  ])('words %s m³ with an accepted shortfall of %s', (declared, shortfall, expected) => {
+  ])('describes %s m³ with an accepted shortfall of %s', (declared, shortfall, expected) => {
     const session = buildResult(declared, shortfall, { is_short_delivery: false });
 
     expect(describeResult(session, volumeFormatter, t)).toBe(expected);

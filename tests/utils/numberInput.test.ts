@@ -30,11 +30,11 @@ it.each(['12abc', '1e3', '1.2.3', '1,2,3', '12 5', '1,234,5', '-', '0x10'])(
   },
 );
 
-it('calls 1.650 ambiguous in a locale that does not use the point', () => {
+it('rejects 1.650 as ambiguous in a locale that does not use the point', () => {
   expect(parseNumberInput('1.650', getFormat('fr-FR'))).toEqual({ error: 'ambiguous' });
 });
 
-it('calls 1.650 ambiguous when the app and the phone disagree on the point', () => {
+it('rejects 1.650 as ambiguous when the app and the phone disagree on the point', () => {
   expect(parseNumberInput('1.650', getFormat('id-ID', false))).toEqual({ error: 'ambiguous' });
 });
 

@@ -5,9 +5,11 @@ import type { Schema } from '@/api/types';
 import { Form } from '@/components/forms/Form';
 import { NumberField } from '@/components/forms/NumberField';
 import { TextField } from '@/components/forms/TextField';
+import { TimeSpanFields } from '@/components/forms/TimeSpanFields';
+import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTransferForm } from '@/hooks/useTransferForm';
-import { TransferTimeFields } from './TransferTimeFields';
+import { formatTimeZoneName } from '@/utils/timeZones';
 
 type TransferFormProps = {
   vessel: Schema<'Dashboard'>;
@@ -17,7 +19,7 @@ type TransferFormProps = {
 
 export function TransferForm({ vessel, loss }: TransferFormProps): ReactNode {
   const { t } = useTranslation();
-  const { formatStock, stockUnit } = useFormatter();
+  const { formatStock, stockUnit, timeZone } = useFormatter();
   const form = useTransferForm(vessel, loss);
   // The measured amount is a hint, not a default: copying it would explain any loss.
   const quantityHint = loss
@@ -44,7 +46,10 @@ export function TransferForm({ vessel, loss }: TransferFormProps): ReactNode {
         hint={quantityHint}
         onSubmitEditing={Keyboard.dismiss}
       />
-      <TransferTimeFields form={form} />
+      <TimeSpanFields form={form} />
+      <Text variant="caption" color="muted" className="-mt-2">
+        {t('accounting.form.timeHint', { timeZone: formatTimeZoneName(timeZone) })}
+      </Text>
     </Form>
   );
 }

@@ -14,7 +14,7 @@ import { FormIntro } from './FormIntro';
 
 export type VerifiedInvite = Schema<'InvitePreview'> & RequestBody<'previewInvite'>;
 
-/** Words a malformed code like an unknown one, because the user corrects both in the same way. */
+/** Reports a malformed code as an unknown one, because the user corrects both in the same way. */
 function rethrowAsCodeError(error: unknown): never {
   const isMalformed = error instanceof ApiError && error.code === 'invalid_value';
   throw isMalformed ? new ApiError('invalid_invite_code', error.problem) : error;

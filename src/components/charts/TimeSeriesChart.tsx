@@ -93,8 +93,13 @@ export function TimeSeriesChart({
       {gaps.map((gap) => (
         <GapBand key={gap.startMs} left={timeScale(gap.startMs)} right={timeScale(gap.endMs)} />
       ))}
-      {series.map((oneSeries, index) => (
-        <SeriesPath key={index} series={oneSeries} timeScale={timeScale} valueScale={valueScale} />
+      {series.map((plottedSeries, index) => (
+        <SeriesPath
+          key={index}
+          series={plottedSeries}
+          timeScale={timeScale}
+          valueScale={valueScale}
+        />
       ))}
       {referenceLine && (
         <ReferenceLine

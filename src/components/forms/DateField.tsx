@@ -15,7 +15,10 @@ import { useServices, type DatePickerProps } from '@/services/services';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
 type DateFieldProps<Fields extends FieldValues, Output> = FieldProps<Fields, Output> &
-  Pick<DatePickerProps, 'mode' | 'maximumDate'> & { isClearable?: boolean };
+  Pick<DatePickerProps, 'mode' | 'maximumDate'> & {
+    isClearable?: boolean;
+    onChange?: (value: string) => void;
+  };
 
 /** Holds `YYYY-MM-DD` or `HH:mm` in the company's time zone, or an empty string. */
 export function DateField<Fields extends FieldValues, Output>({
@@ -26,6 +29,7 @@ export function DateField<Fields extends FieldValues, Output>({
   mode,
   maximumDate,
   isClearable,
+  onChange,
 }: DateFieldProps<Fields, Output>): ReactNode {
   const { t } = useTranslation();
   const { DatePicker } = useServices();
@@ -34,6 +38,11 @@ export function DateField<Fields extends FieldValues, Output>({
   const [pickerValue, setPickerValue] = useState<string | null>(null);
   const value: string = field.value;
   const valueText = mode === 'date' && value ? formatCalendarDate(value) : value;
+
+  function selectValue(selectedValue: string): void {
+    field.onChange(selectedValue);
+    onChange?.(selectedValue);
+  }
 
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
@@ -69,7 +78,7 @@ export function DateField<Fields extends FieldValues, Output>({
           title={label}
           value={pickerValue}
           maximumDate={maximumDate}
-          onSelect={field.onChange}
+          onSelect={selectValue}
           onClose={() => setPickerValue(null)}
         />
       )}

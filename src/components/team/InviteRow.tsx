@@ -19,7 +19,7 @@ export function InviteRow({ invite, onPress }: InviteRowProps): ReactNode {
 
   return (
     <PersonRow
-      picture={<IconTile icon={Mail} tone={tone} />}
+      leadingIcon={<IconTile icon={Mail} tone={tone} />}
       title={invite.email}
       subtitle={summary}
       subtitleColor={tone}

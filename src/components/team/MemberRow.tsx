@@ -14,7 +14,7 @@ export function MemberRow({ member, onPress }: MemberRowProps): ReactNode {
   const name = getDisplayName(member);
   return (
     <PersonRow
-      picture={<Avatar person={member} variant="row" />}
+      leadingIcon={<Avatar person={member} variant="row" />}
       title={isCurrentUser ? t('team.you', { name }) : name}
       subtitle={member.name === null ? undefined : member.email}
       onPress={onPress}

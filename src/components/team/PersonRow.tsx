@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 
 type PersonRowProps = {
-  picture: ReactNode;
+  leadingIcon: ReactNode;
   title: string;
   subtitle?: string;
   subtitleColor?: TextColor;
@@ -16,7 +16,7 @@ type PersonRowProps = {
 
 /** Unlike `Row` it truncates, because an email address has no spaces to wrap at. */
 export function PersonRow({
-  picture,
+  leadingIcon,
   title,
   subtitle,
   subtitleColor = 'muted',
@@ -24,7 +24,7 @@ export function PersonRow({
 }: PersonRowProps): ReactNode {
   return (
     <Touchable onPress={onPress} className="flex-row items-center gap-3 py-3">
-      {picture}
+      {leadingIcon}
       <View className="flex-1">
         <Text variant="label" numberOfLines={1}>
           {title}

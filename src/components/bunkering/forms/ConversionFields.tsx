@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform } from 'react-native';
+import { FieldRow } from '@/components/forms/FieldRow';
 import { NumberField } from '@/components/forms/NumberField';
 import type { BunkerForm } from '@/hooks/useBunkerForm';
-import { FieldRow } from './FieldRow';
 
 /** The decimal pad has no minus sign. */
 const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';

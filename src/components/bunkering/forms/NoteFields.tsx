@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { FieldRow } from '@/components/forms/FieldRow';
 import { NumberField } from '@/components/forms/NumberField';
 import { TextField } from '@/components/forms/TextField';
 import { Section } from '@/components/ui/Section';
 import type { BunkerForm } from '@/hooks/useBunkerForm';
 import { ConversionFields } from './ConversionFields';
-import { FieldRow } from './FieldRow';
 
 type NoteFieldsProps = { form: BunkerForm };
 

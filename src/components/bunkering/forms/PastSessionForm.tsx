@@ -4,16 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { withId } from '@/api/client';
 import type { Schema } from '@/api/types';
 import { Form } from '@/components/forms/Form';
+import { TimeSpanFields } from '@/components/forms/TimeSpanFields';
+import { Text } from '@/components/ui/Text';
 import { useBunkerForm } from '@/hooks/useBunkerForm';
 import { useBunkerSessionMutation } from '@/hooks/useBunkerSessionMutation';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormatter } from '@/hooks/useFormatter';
 import { MS_PER_MINUTE } from '@/utils/time';
+import { toTimestampSpan } from '@/utils/timeSpan';
+import { formatTimeZoneName } from '@/utils/timeZones';
 import { CollapsedNoteFields } from './CollapsedNoteFields';
 import { DeclarationFields } from './DeclarationFields';
 import { DeclarationPreview } from './DeclarationPreview';
 import { getVesselDefaults } from './defaultValues';
-import { PeriodFields } from './PeriodFields';
 import { PortField } from './PortField';
 import { TanksField } from './TanksField';
 
@@ -21,7 +24,7 @@ type PastSessionFormProps = { vessel: Schema<'Dashboard'> };
 
 export function PastSessionForm({ vessel }: PastSessionFormProps): ReactNode {
   const { t } = useTranslation();
-  const { stockUnit, toWallClock, toTimestamp } = useFormatter();
+  const { stockUnit, timeZone, toWallClock, toTimestamp } = useFormatter();
   const today = toWallClock(useCurrentTime(MS_PER_MINUTE)).date;
   const recordSession = useBunkerSessionMutation((api, body: Schema<'PastBunkerSession'>) =>
     api.POST('/vessels/{id}/bunker-sessions/past', { ...withId(vessel.id), body }),
@@ -34,8 +37,7 @@ export function PastSessionForm({ vessel }: PastSessionFormProps): ReactNode {
         ...declaration,
         ...note,
         tank_ids: tankIds,
-        started_at: toTimestamp({ date: period.start_date, time: period.started_at }),
-        ended_at: toTimestamp({ date: period.end_date, time: period.ended_at }),
+        ...toTimestampSpan(period, toTimestamp),
       });
       router.replace(`/bunker-sessions/${id}`);
     },
@@ -49,7 +51,10 @@ export function PastSessionForm({ vessel }: PastSessionFormProps): ReactNode {
       <DeclarationFields form={form} fuelType={vessel.fuel_type} />
       <DeclarationPreview form={form} vesselId={vessel.id} />
       <CollapsedNoteFields form={form} />
-      <PeriodFields form={form} maximumDate={today} />
+      <Text color="muted">
+        {t('bunkering.past.hint', { timeZone: formatTimeZoneName(timeZone) })}
+      </Text>
+      <TimeSpanFields form={form} maximumDate={today} />
     </Form>
   );
 }

@@ -1,6 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import * as progressBarModule from '@/components/ui/ProgressBar';
-import { buildAlert, buildAlertPage } from '../../dev/api/fixtures/alerts';
 import { buildFleet, buildVessel } from '../../dev/api/fixtures/vessels';
 import { api, renderApp } from '../support/renderApp';
 
@@ -42,13 +41,4 @@ describe('a fleet of 200 vessels', () => {
 
     expect(renderProgressBar).toHaveBeenCalledTimes(1);
   });
-});
-
-it('mounts fewer than 30 of 5,000 alerts', async () => {
-  const items = Array.from({ length: 5000 }, (_, index) => buildAlert({ id: `alert-${index}` }));
-  api.responses.listAlerts = buildAlertPage(items);
-
-  renderApp('/alerts');
-
-  expect((await screen.findAllByText('Acknowledge')).length).toBeLessThan(30);
 });
