@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UnavailableState } from '@/components/query/UnavailableState';
 import { Screen } from '@/components/ui/Screen';
-import { useStartPath } from '@/hooks/useStartPath';
+import { useStartPath } from '@/hooks/account/useStartPath';
 
 export default function NotFoundRoute(): ReactNode {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { QueryError } from '@/components/query/QueryError';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/account/useAccount';
 
 export const unstable_settings = { anchor: '(tabs)' };
 

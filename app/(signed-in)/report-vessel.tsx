@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryContent } from '@/components/query/QueryContent';
 import { VesselPickerList } from '@/components/reports/VesselPickerList';
 import { Screen } from '@/components/ui/Screen';
-import { useFleet } from '@/hooks/useFleet';
+import { useFleet } from '@/hooks/fleet/useFleet';
 
 export default function ReportVesselRoute(): ReactNode {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { Image, View, type LayoutChangeEvent } from 'react-native';
 import { TRACK_STROKE_WIDTH, type MapMarker, type MapViewProps } from '@/services/mapView';
 import { MARKER_IMAGE_SIZE, MARKER_IMAGES } from '@/theme/markerImages';
 import { useColors } from '@/theme/ThemeContext';
-import { wrapLongitude, type Coordinate } from '@/utils/geoBounds';
+import { wrapLongitude, type Coordinate } from '@/utils/map/geoBounds';
 import { LandCanvas } from './LandCanvas';
 import { projectToPixels, type Size } from './mapViewport';
 import { useViewport } from './useViewport';

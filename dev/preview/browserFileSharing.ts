@@ -1,5 +1,5 @@
 import type { FileSharing } from '@/services/services';
-import { sanitizeFileName } from '@/utils/fileNames';
+import { sanitizeFileName } from '@/utils/text/fileNames';
 
 function downloadFile(fileName: string, type: string, content: string): void {
   const link = document.createElement('a');

@@ -1,7 +1,7 @@
 import { geoArea, geoPath } from 'd3-geo';
 import { feature } from 'topojson-client';
 import topology from 'world-atlas/land-10m.json';
-import { FULL_CIRCLE_DEG } from '@/utils/geoBounds';
+import { FULL_CIRCLE_DEG } from '@/utils/map/geoBounds';
 import { worldProjection, type Size, type Viewport } from './mapViewport';
 
 const WORLD_OFFSETS = [-FULL_CIRCLE_DEG, 0, FULL_CIRCLE_DEG];

@@ -1,6 +1,6 @@
 import { geoMercator } from 'd3-geo';
 import { BOUNDS_MARGIN, type MapViewProps } from '@/services/mapView';
-import type { Coordinate, GeoBounds } from '@/utils/geoBounds';
+import type { Coordinate, GeoBounds } from '@/utils/map/geoBounds';
 
 export type Size = { width: number; height: number };
 

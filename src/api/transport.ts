@@ -1,7 +1,7 @@
 import type { HttpFetch } from '@/services/services';
 import { markOffline, markOnline } from '@/store/connectivityStore';
 import { rejectSessionToken, useSessionStore } from '@/store/sessionStore';
-import { ensureByteOrderMark } from '@/utils/byteOrderMark';
+import { ensureByteOrderMark } from '@/utils/text/byteOrderMark';
 import { ApiError, hasErrorCode, isConnectionError } from './ApiError';
 
 const REQUEST_TIMEOUT_MS = 15_000;

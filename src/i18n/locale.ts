@@ -1,5 +1,5 @@
 import type { Locale as PhoneLocale } from 'expo-localization';
-import { getSeparators, type NumberInputFormat } from '@/utils/numberInput';
+import { getSeparators, type NumberInputFormat } from '@/utils/format/numberInput';
 import { LANGUAGES, type Language } from '.';
 
 export type AppLocale = {

@@ -1,5 +1,5 @@
 import type { MarkerImageName } from '@/theme/markerImages';
-import type { Coordinate, GeoBounds } from '@/utils/geoBounds';
+import type { Coordinate, GeoBounds } from '@/utils/map/geoBounds';
 
 /** The space between fitted bounds and the padding, in points. It keeps a marker on an edge whole. */
 export const BOUNDS_MARGIN = 36;

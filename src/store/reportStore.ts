@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { FleetSort } from '@/utils/fleetReportSort';
+import type { FleetSort } from '@/utils/reports/fleetReportSort';
 
 type ReportState = {
   /** Null is the whole fleet. The vessel picker, which is another screen, sets it too. */

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { Language } from '@/i18n';
 import type { ColorScheme } from '@/theme/tokens';
-import type { StockUnit } from '@/utils/quantityFormat';
+import type { StockUnit } from '@/utils/format/quantityFormat';
 
 type Settings = {
   stockUnit: StockUnit;

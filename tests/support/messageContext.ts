@@ -1,6 +1,6 @@
 import { i18n } from '@/i18n';
-import { createQuantityFormatter } from '@/utils/quantityFormat';
-import { createTimeFormatter } from '@/utils/timeFormat';
+import { createQuantityFormatter } from '@/utils/format/quantityFormat';
+import { createTimeFormatter } from '@/utils/time/timeFormat';
 
 export function createMessageContext({ locale = 'en-GB', stockUnit = 'm3' } = {}) {
   const t = i18n.getFixedT(locale);

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describeAlert } from '@/utils/alertMessages';
+import { describeAlert } from '@/utils/alerts/alertMessages';
 import { buildAlert } from '../../dev/api/fixtures/alerts';
 import { createMessageContext, normalizeSpaces } from '../support/messageContext';
 

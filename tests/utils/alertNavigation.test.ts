@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { openAlert } from '@/utils/alertNavigation';
+import { openAlert } from '@/utils/alerts/alertNavigation';
 import { buildAlert } from '../../dev/api/fixtures/alerts';
 
 jest.mock('expo-router', () => ({ router: { push: jest.fn() } }));

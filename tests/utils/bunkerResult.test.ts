@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { i18n } from '@/i18n';
-import { describeBunkerProgress } from '@/utils/bunkerProgress';
-import { formatResult } from '@/utils/bunkerQuantities';
-import { describeResult, getVerdict } from '@/utils/bunkerVerdict';
-import { createQuantityFormatter } from '@/utils/quantityFormat';
+import { describeBunkerProgress } from '@/utils/bunkering/bunkerProgress';
+import { formatResult } from '@/utils/bunkering/bunkerQuantities';
+import { describeResult, getVerdict } from '@/utils/bunkering/bunkerVerdict';
+import { createQuantityFormatter } from '@/utils/format/quantityFormat';
 import { buildBunkerSession } from '../../dev/api/fixtures/bunkering';
 
 const t = i18n.getFixedT('en');

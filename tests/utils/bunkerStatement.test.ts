@@ -1,7 +1,7 @@
 import { buildStatementHtml } from '@/components/bunkering/statement/statementHtml';
 import { i18n } from '@/i18n';
-import { createQuantityFormatter } from '@/utils/quantityFormat';
-import { createTimeFormatter } from '@/utils/timeFormat';
+import { createQuantityFormatter } from '@/utils/format/quantityFormat';
+import { createTimeFormatter } from '@/utils/time/timeFormat';
 import { buildBunkerSession, buildBunkerTank } from '../../dev/api/fixtures/bunkering';
 import { FIXTURE_TIME } from '../../dev/api/fixtures/time';
 

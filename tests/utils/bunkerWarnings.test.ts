@@ -4,10 +4,10 @@ import {
   describeTanks,
   listOverflowWarnings,
   listResultWarnings,
-} from '@/utils/bunkerWarnings';
-import { plotLevelCurve } from '@/utils/levelCurve';
-import { createQuantityFormatter } from '@/utils/quantityFormat';
-import { createTimeFormatter } from '@/utils/timeFormat';
+} from '@/utils/bunkering/bunkerWarnings';
+import { plotLevelCurve } from '@/utils/charts/levelCurve';
+import { createQuantityFormatter } from '@/utils/format/quantityFormat';
+import { createTimeFormatter } from '@/utils/time/timeFormat';
 import {
   buildActiveBunkerSession,
   buildBunkerSession,

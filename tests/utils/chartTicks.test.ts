@@ -1,7 +1,7 @@
 import { fitHorizontalTicks } from '@/components/charts/chartLayout';
 import { i18n } from '@/i18n';
-import { createTimeFormatter } from '@/utils/timeFormat';
-import { createTimeTicks } from '@/utils/timeTicks';
+import { createTimeTicks } from '@/utils/charts/timeTicks';
+import { createTimeFormatter } from '@/utils/time/timeFormat';
 
 describe('createTimeTicks', () => {
   function listTicks(timeZone, start, end) {

@@ -1,11 +1,11 @@
 import { sum } from 'd3-array';
 import fc from 'fast-check';
 import { i18n } from '@/i18n';
-import { formatCoverage } from '@/utils/coverage';
-import { formatFigure } from '@/utils/figures';
-import { findFlowGaps } from '@/utils/flowGaps';
-import { roundFuelParts } from '@/utils/fuelRounding';
-import { createQuantityFormatter } from '@/utils/quantityFormat';
+import { createQuantityFormatter } from '@/utils/format/quantityFormat';
+import { formatCoverage } from '@/utils/reports/coverage';
+import { formatFigure } from '@/utils/reports/figures';
+import { findFlowGaps } from '@/utils/reports/flowGaps';
+import { roundFuelParts } from '@/utils/reports/fuelRounding';
 import { buildFlowPoints } from '../../dev/api/fixtures/consumption';
 import { FIXTURE_TIME } from '../../dev/api/fixtures/time';
 

@@ -1,4 +1,4 @@
-import { sortFleetReport } from '@/utils/fleetReportSort';
+import { sortFleetReport } from '@/utils/reports/fleetReportSort';
 import { buildFleetReportItem } from '../../dev/api/fixtures/reports';
 
 const ITEMS = [

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { i18n } from '@/i18n';
-import { createPositionFormatter } from '@/utils/positionFormat';
-import { createQuantityFormatter } from '@/utils/quantityFormat';
-import { createTimeFormatter } from '@/utils/timeFormat';
-import { createTimeTicks } from '@/utils/timeTicks';
+import { createTimeTicks } from '@/utils/charts/timeTicks';
+import { createPositionFormatter } from '@/utils/format/positionFormat';
+import { createQuantityFormatter } from '@/utils/format/quantityFormat';
+import { createTimeFormatter } from '@/utils/time/timeFormat';
 
 const t = i18n.getFixedT('en');
 const quantities = createQuantityFormatter('en-US', 'm3', t);

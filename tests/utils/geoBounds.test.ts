@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { computeBounds } from '@/utils/geoBounds';
+import { computeBounds } from '@/utils/map/geoBounds';
 
 const toCoordinates = (pairs) => pairs.map(([lat, lon]) => ({ lat, lon }));
 

@@ -1,6 +1,6 @@
-import { describeAnomaly, listEvidenceFigures } from '@/utils/anomalyEvidence';
-import { getDueStatus, mergeNotes } from '@/utils/maintenanceNotes';
-import { describeServiceSchedule } from '@/utils/serviceSchedule';
+import { describeAnomaly, listEvidenceFigures } from '@/utils/maintenance/anomalyEvidence';
+import { getDueStatus, mergeNotes } from '@/utils/maintenance/maintenanceNotes';
+import { describeServiceSchedule } from '@/utils/maintenance/serviceSchedule';
 import { buildEngineMaintenance, buildNote } from '../../dev/api/fixtures/maintenance';
 import { FIXTURE_TIME, getMinutesAgo } from '../../dev/api/fixtures/time';
 import { createMessageContext, normalizeSpaces } from '../support/messageContext';

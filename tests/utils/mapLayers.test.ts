@@ -1,4 +1,4 @@
-import { buildMapLayers } from '@/utils/mapLayers';
+import { buildMapLayers } from '@/utils/map/mapLayers';
 import { getMinutesAgo } from '../../dev/api/fixtures/time';
 import { buildTrackPoint } from '../../dev/api/fixtures/tracks';
 import { buildVessel } from '../../dev/api/fixtures/vessels';

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { formatNumberInput, getSeparators, parseNumberInput } from '@/utils/numberInput';
+import { formatNumberInput, getSeparators, parseNumberInput } from '@/utils/format/numberInput';
 
 const getFormat = (locale, matchesPhone = true) => ({ ...getSeparators(locale), matchesPhone });
 

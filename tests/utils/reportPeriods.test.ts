@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { i18n } from '@/i18n';
-import { formatPeriod, getCalendarPeriod } from '@/utils/reportPeriods';
-import { addDays } from '@/utils/time';
-import { createTimeFormatter } from '@/utils/timeFormat';
+import { formatPeriod, getCalendarPeriod } from '@/utils/reports/reportPeriods';
+import { addDays } from '@/utils/time/instants';
+import { createTimeFormatter } from '@/utils/time/timeFormat';
 
 it.each([
   ['daily', '2024-02-29', '2024-02-29', '2024-02-29'],

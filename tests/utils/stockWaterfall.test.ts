@@ -1,4 +1,4 @@
-import { buildWaterfall, createWaterfallScale } from '@/utils/stockWaterfall';
+import { buildWaterfall, createWaterfallScale } from '@/utils/reports/stockWaterfall';
 import { buildStockBalance } from '../../dev/api/fixtures/accounting';
 
 const buildSteps = (overrides = {}) =>

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { filterTimeZones, formatUtcOffset, getCityName } from '@/utils/timeZones';
+import { filterTimeZones, formatUtcOffset, getCityName } from '@/utils/time/timeZones';
 import { accountResponses } from '../../dev/api/fixtures/account';
 
 it.each([

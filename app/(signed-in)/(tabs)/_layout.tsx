@@ -9,9 +9,9 @@ import { useTranslation } from 'react-i18next';
 import type { ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TabButton } from '@/components/navigation/TabButton';
-import { TabBarInsetContext } from '@/hooks/useBottomInset';
-import { useOpenAlertCount } from '@/hooks/useOpenAlertCount';
-import { usePushRegistration } from '@/hooks/usePushRegistration';
+import { useOpenAlertCount } from '@/hooks/alerts/useOpenAlertCount';
+import { usePushRegistration } from '@/hooks/alerts/usePushRegistration';
+import { TabBarInsetContext } from '@/hooks/ui/useBottomInset';
 import { useColors } from '@/theme/ThemeContext';
 import { FLOATING_SHADOW, FLOATING_TAB_BAR } from '@/theme/tokens';
 

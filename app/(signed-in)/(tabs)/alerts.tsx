@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilteredAlertList } from '@/components/alerts/FilteredAlertList';
 import { Screen } from '@/components/ui/Screen';
-import { useAccount } from '@/hooks/useAccount';
-import { useAlerts } from '@/hooks/useAlerts';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useAlerts } from '@/hooks/alerts/useAlerts';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 
 export default function AlertsRoute(): ReactNode {
   const { t } = useTranslation();

@@ -7,9 +7,9 @@ import { FleetList } from '@/components/fleet/FleetList';
 import { QueryContent } from '@/components/query/QueryContent';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { useAccount } from '@/hooks/useAccount';
-import { useFleet } from '@/hooks/useFleet';
-import { usePermissions } from '@/hooks/usePermissions';
+import { useAccount } from '@/hooks/account/useAccount';
+import { usePermissions } from '@/hooks/account/usePermissions';
+import { useFleet } from '@/hooks/fleet/useFleet';
 
 export default function FleetRoute(): ReactNode {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { FleetCoordinateList } from '@/components/map/FleetCoordinateList';
 import { FleetMap } from '@/components/map/FleetMap';
-import { useFleet } from '@/hooks/useFleet';
+import { useFleet } from '@/hooks/fleet/useFleet';
 
 export default function MapRoute(): ReactNode {
   const fleetQuery = useFleet();

@@ -10,12 +10,12 @@ import { VesselPickerButton } from '@/components/reports/VesselPickerButton';
 import { VesselReport } from '@/components/reports/VesselReport';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { useAccount } from '@/hooks/useAccount';
-import { useFleet } from '@/hooks/useFleet';
-import { usePeriodSelection } from '@/hooks/usePeriodSelection';
-import { useReportExport } from '@/hooks/useReportExport';
-import { useReportVessel } from '@/hooks/useReportVessel';
-import { formatTimeZoneName } from '@/utils/timeZones';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useFleet } from '@/hooks/fleet/useFleet';
+import { usePeriodSelection } from '@/hooks/reports/usePeriodSelection';
+import { useReportExport } from '@/hooks/reports/useReportExport';
+import { useReportVessel } from '@/hooks/reports/useReportVessel';
+import { formatTimeZoneName } from '@/utils/time/timeZones';
 
 export default function ReportsRoute(): ReactNode {
   const { t } = useTranslation();

@@ -11,7 +11,7 @@ import { SettingsLinks } from '@/components/settings/SettingsLinks';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/account/useAccount';
 
 export default function SettingsRoute(): ReactNode {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { ProfileCard } from '@/components/account/ProfileCard';
 import { QueryContent } from '@/components/query/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/account/useAccount';
 
 export default function AccountRoute(): ReactNode {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { CompanyRows } from '@/components/account/CompanyRows';
 import { OwnerScreen } from '@/components/account/OwnerScreen';
 import { FreshnessBanner } from '@/components/query/FreshnessBanner';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/account/useAccount';
 
 export default function CompanyRoute(): ReactNode {
   const { t } = useTranslation();

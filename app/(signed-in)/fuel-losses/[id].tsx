@@ -8,7 +8,7 @@ import { LossSummaryCard } from '@/components/accounting/LossSummaryCard';
 import { QueryContent } from '@/components/query/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { useFuelLoss } from '@/hooks/useFuelLoss';
+import { useFuelLoss } from '@/hooks/accounting/useFuelLoss';
 
 export default function FuelLossRoute(): ReactNode {
   const { t } = useTranslation();

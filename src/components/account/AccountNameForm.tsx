@@ -5,9 +5,9 @@ import inputLimits from '@/api/inputLimits.json';
 import type { RequestBody, Schema } from '@/api/types';
 import { PersonNameField } from '@/components/auth/PersonNameField';
 import { Form } from '@/components/forms/Form';
-import { useApiMutation } from '@/hooks/useApiMutation';
-import { useFieldSchemas } from '@/hooks/useFieldSchemas';
-import { useValidatedForm } from '@/hooks/useValidatedForm';
+import { useFieldSchemas } from '@/hooks/forms/useFieldSchemas';
+import { useValidatedForm } from '@/hooks/forms/useValidatedForm';
+import { useApiMutation } from '@/hooks/query/useApiMutation';
 import { goBack } from '@/utils/navigation';
 import { showSuccessToast } from '@/utils/toasts';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { Schema } from '@/api/types';
 import { QueryContent } from '@/components/query/QueryContent';
 import { Screen } from '@/components/ui/Screen';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/account/useAccount';
 
 type AccountScreenProps = { title: string; children: (account: Schema<'Account'>) => ReactNode };
 

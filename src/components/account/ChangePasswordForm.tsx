@@ -8,9 +8,9 @@ import { FormIntro } from '@/components/auth/FormIntro';
 import { NewPasswordField } from '@/components/auth/NewPasswordField';
 import { Form } from '@/components/forms/Form';
 import { PasswordField } from '@/components/forms/PasswordField';
-import { useApiMutation } from '@/hooks/useApiMutation';
-import { useFieldSchemas } from '@/hooks/useFieldSchemas';
-import { useValidatedForm } from '@/hooks/useValidatedForm';
+import { useFieldSchemas } from '@/hooks/forms/useFieldSchemas';
+import { useValidatedForm } from '@/hooks/forms/useValidatedForm';
+import { useApiMutation } from '@/hooks/query/useApiMutation';
 import { goBack } from '@/utils/navigation';
 import { showSuccessToast } from '@/utils/toasts';
 

@@ -7,10 +7,10 @@ import type { Schema } from '@/api/types';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
-import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { useFormatter } from '@/hooks/useFormatter';
-import { MS_PER_MINUTE } from '@/utils/time';
-import { formatUtcOffset, getCityName } from '@/utils/timeZones';
+import { useCurrentTime } from '@/hooks/ui/useCurrentTime';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { MS_PER_MINUTE } from '@/utils/time/instants';
+import { formatUtcOffset, getCityName } from '@/utils/time/timeZones';
 
 type CompanyRowsProps = { company: Schema<'Company'> };
 

@@ -5,11 +5,11 @@ import inputLimits from '@/api/inputLimits.json';
 import type { RequestBody } from '@/api/types';
 import { CompanyNameField } from '@/components/auth/CompanyNameField';
 import { Form } from '@/components/forms/Form';
-import { useAccount } from '@/hooks/useAccount';
-import { useApiMutation } from '@/hooks/useApiMutation';
-import { useFieldSchemas } from '@/hooks/useFieldSchemas';
-import { useValidatedForm } from '@/hooks/useValidatedForm';
-import { getPhoneTimeZone } from '@/utils/timeZones';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useFieldSchemas } from '@/hooks/forms/useFieldSchemas';
+import { useValidatedForm } from '@/hooks/forms/useValidatedForm';
+import { useApiMutation } from '@/hooks/query/useApiMutation';
+import { getPhoneTimeZone } from '@/utils/time/timeZones';
 
 export function CreateCompanyForm(): ReactNode {
   const { t } = useTranslation();

@@ -9,11 +9,11 @@ import { FormIntro } from '@/components/auth/FormIntro';
 import { Form } from '@/components/forms/Form';
 import { PasswordField } from '@/components/forms/PasswordField';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { useAccount } from '@/hooks/useAccount';
-import { useApiMutation } from '@/hooks/useApiMutation';
-import { useDisclosure } from '@/hooks/useDisclosure';
-import { useFieldSchemas } from '@/hooks/useFieldSchemas';
-import { useValidatedForm } from '@/hooks/useValidatedForm';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useFieldSchemas } from '@/hooks/forms/useFieldSchemas';
+import { useValidatedForm } from '@/hooks/forms/useValidatedForm';
+import { useApiMutation } from '@/hooks/query/useApiMutation';
+import { useDisclosure } from '@/hooks/ui/useDisclosure';
 import { setSessionToken } from '@/store/sessionStore';
 import { showSuccessToast } from '@/utils/toasts';
 

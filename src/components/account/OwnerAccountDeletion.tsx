@@ -7,8 +7,8 @@ import { QueryContent } from '@/components/query/QueryContent';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { useAccount } from '@/hooks/useAccount';
-import { useTeam } from '@/hooks/useTeam';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useTeam } from '@/hooks/account/useTeam';
 import { hasSingleOwner } from '@/utils/team';
 import { DeleteAccountForm } from './DeleteAccountForm';
 

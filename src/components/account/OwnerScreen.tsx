@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { Schema } from '@/api/types';
 import { UnavailableState } from '@/components/query/UnavailableState';
 import { Screen } from '@/components/ui/Screen';
-import { useAccount } from '@/hooks/useAccount';
-import { usePermissions } from '@/hooks/usePermissions';
+import { useAccount } from '@/hooks/account/useAccount';
+import { usePermissions } from '@/hooks/account/usePermissions';
 
 type OwnerScreenProps = { title: string; children: (company: Schema<'Company'>) => ReactNode };
 

@@ -5,7 +5,7 @@ import type { Schema } from '@/api/types';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { GroupedList } from '@/components/ui/GroupedList';
 import { OptionRow } from '@/components/ui/OptionRow';
-import { formatUtcOffset, getCityName } from '@/utils/timeZones';
+import { formatUtcOffset, getCityName } from '@/utils/time/timeZones';
 
 type TimeZoneListProps = {
   timeZones: Schema<'TimeZone'>[];

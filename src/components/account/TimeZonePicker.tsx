@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import type { Schema } from '@/api/types';
 import { QueryContent } from '@/components/query/QueryContent';
 import { SearchField } from '@/components/ui/SearchField';
-import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { useScreenQuery } from '@/hooks/query/useScreenQuery';
 import { goBack } from '@/utils/navigation';
-import { filterTimeZones } from '@/utils/timeZones';
+import { filterTimeZones } from '@/utils/time/timeZones';
 import { TimeZoneList } from './TimeZoneList';
 import { TimeZoneSheet } from './TimeZoneSheet';
 

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schema } from '@/api/types';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { useApiMutation } from '@/hooks/useApiMutation';
+import { useApiMutation } from '@/hooks/query/useApiMutation';
 import { goBack } from '@/utils/navigation';
-import { formatUtcOffset, getCityName } from '@/utils/timeZones';
+import { formatUtcOffset, getCityName } from '@/utils/time/timeZones';
 import { showSuccessToast } from '@/utils/toasts';
 
 type TimeZoneSheetProps = { timeZone: Schema<'TimeZone'>; onClose: () => void };

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import type { Schema } from '@/api/types';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 import { openVessel } from '@/utils/navigation';
 
 const MAX_LISTED_COUNT = 3;

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { withId } from '@/api/client';
 import type { Schema } from '@/api/types';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { useApiMutation } from '@/hooks/useApiMutation';
-import { useFormatter } from '@/hooks/useFormatter';
-import { BALANCE_DECIMALS } from '@/utils/stockWaterfall';
+import { useApiMutation } from '@/hooks/query/useApiMutation';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { BALANCE_DECIMALS } from '@/utils/reports/stockWaterfall';
 import { showSuccessToast } from '@/utils/toasts';
 
 type DeleteTransferSheetProps = {

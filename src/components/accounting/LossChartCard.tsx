@@ -5,8 +5,8 @@ import { ChartHeader } from '@/components/charts/ChartHeader';
 import { ChartLegend } from '@/components/charts/ChartLegend';
 import { TimeSeriesChart } from '@/components/charts/TimeSeriesChart';
 import { Card } from '@/components/ui/Card';
-import { useFormatter } from '@/hooks/useFormatter';
-import { plotLevelCurve } from '@/utils/levelCurve';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { plotLevelCurve } from '@/utils/charts/levelCurve';
 
 type LossChartCardProps = { loss: Schema<'FuelLoss'> };
 

@@ -7,8 +7,8 @@ import { Button } from '@/components/ui/Button';
 import { InsightCard } from '@/components/ui/InsightCard';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { ValueRow } from '@/components/ui/ValueRow';
-import { useFormatter } from '@/hooks/useFormatter';
-import { usePermissions } from '@/hooks/usePermissions';
+import { usePermissions } from '@/hooks/account/usePermissions';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 
 type LossExplanationCardProps = { loss: Schema<'FuelLoss'> };
 

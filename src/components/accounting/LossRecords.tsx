@@ -7,8 +7,8 @@ import type { Schema } from '@/api/types';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import { useFormatter } from '@/hooks/useFormatter';
-import { formatTimeSpan } from '@/utils/timeSpan';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { formatTimeSpan } from '@/utils/time/timeSpan';
 
 type LossRecordsProps = { loss: Schema<'FuelLoss'> };
 

@@ -10,9 +10,9 @@ import { Card } from '@/components/ui/Card';
 import { Figure } from '@/components/ui/Figure';
 import { FigureGrid } from '@/components/ui/FigureGrid';
 import { Text } from '@/components/ui/Text';
-import { useAcknowledgeAlert } from '@/hooks/useAcknowledgeAlert';
-import { useFormatter } from '@/hooks/useFormatter';
-import { MISSING_VALUE } from '@/utils/quantityFormat';
+import { useAcknowledgeAlert } from '@/hooks/alerts/useAcknowledgeAlert';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { MISSING_VALUE } from '@/utils/format/quantityFormat';
 
 type LossSummaryCardProps = { loss: Schema<'FuelLoss'> };
 

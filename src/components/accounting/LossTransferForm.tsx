@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schema } from '@/api/types';
 import { QueryContent } from '@/components/query/QueryContent';
-import { useFuelLoss } from '@/hooks/useFuelLoss';
+import { useFuelLoss } from '@/hooks/accounting/useFuelLoss';
 import { TransferForm } from './TransferForm';
 
 type LossTransferFormProps = { vessel: Schema<'Dashboard'>; lossId: string };

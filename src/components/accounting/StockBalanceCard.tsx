@@ -4,9 +4,9 @@ import type { Schema } from '@/api/types';
 import { Badge } from '@/components/ui/Badge';
 import { InsightCard } from '@/components/ui/InsightCard';
 import { Text } from '@/components/ui/Text';
-import { useFormatter } from '@/hooks/useFormatter';
-import { formatCoverage } from '@/utils/coverage';
-import { BALANCE_DECIMALS, buildWaterfall } from '@/utils/stockWaterfall';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { formatCoverage } from '@/utils/reports/coverage';
+import { BALANCE_DECIMALS, buildWaterfall } from '@/utils/reports/stockWaterfall';
 import { BalanceLossLinks } from './BalanceLossLinks';
 import { StockWaterfall } from './StockWaterfall';
 

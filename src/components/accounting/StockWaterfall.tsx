@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { TINT_CLASSES } from '@/components/ui/colorClasses';
 import { Text } from '@/components/ui/Text';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 import type { Tone } from '@/theme/tokens';
-import { countDecimals } from '@/utils/quantityFormat';
+import { countDecimals } from '@/utils/format/quantityFormat';
 import {
   BALANCE_DECIMALS,
   createWaterfallScale,
   isStockStep,
   type WaterfallStep,
-} from '@/utils/stockWaterfall';
+} from '@/utils/reports/stockWaterfall';
 import { WaterfallBar } from './WaterfallBar';
 
 const LABEL_WIDTH = 86;

@@ -9,10 +9,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { QuantityText } from '@/components/ui/QuantityText';
 import { Text } from '@/components/ui/Text';
-import { useFormatter } from '@/hooks/useFormatter';
-import { usePermissions } from '@/hooks/usePermissions';
-import { BALANCE_DECIMALS } from '@/utils/stockWaterfall';
-import { formatTimeSpan } from '@/utils/timeSpan';
+import { usePermissions } from '@/hooks/account/usePermissions';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { BALANCE_DECIMALS } from '@/utils/reports/stockWaterfall';
+import { formatTimeSpan } from '@/utils/time/timeSpan';
 
 type TransferCardProps = {
   transfer: Schema<'Transfer'>;

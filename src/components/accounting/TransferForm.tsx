@@ -7,9 +7,9 @@ import { NumberField } from '@/components/forms/NumberField';
 import { TextField } from '@/components/forms/TextField';
 import { TimeSpanFields } from '@/components/forms/TimeSpanFields';
 import { Text } from '@/components/ui/Text';
-import { useFormatter } from '@/hooks/useFormatter';
-import { useTransferForm } from '@/hooks/useTransferForm';
-import { formatTimeZoneName } from '@/utils/timeZones';
+import { useTransferForm } from '@/hooks/accounting/useTransferForm';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { formatTimeZoneName } from '@/utils/time/timeZones';
 
 type TransferFormProps = {
   vessel: Schema<'Dashboard'>;

@@ -8,8 +8,8 @@ import { Button } from '@/components/ui/Button';
 import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { loadNextPage, type PagedQuery } from '@/hooks/usePagedQuery';
-import { usePermissions } from '@/hooks/usePermissions';
+import { usePermissions } from '@/hooks/account/usePermissions';
+import { loadNextPage, type PagedQuery } from '@/hooks/query/usePagedQuery';
 import { DeleteTransferSheet } from './DeleteTransferSheet';
 import { TransferCard } from './TransferCard';
 

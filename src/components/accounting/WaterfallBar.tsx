@@ -3,7 +3,7 @@ import type { ScaleLinear } from 'd3-scale';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { FILL_CLASSES, type FillColor } from '@/components/ui/colorClasses';
-import { isStockStep, type WaterfallStep } from '@/utils/stockWaterfall';
+import { isStockStep, type WaterfallStep } from '@/utils/reports/stockWaterfall';
 
 /** Keeps a change visible that is too small for the scale. */
 const MIN_BAR_WIDTH = 4;

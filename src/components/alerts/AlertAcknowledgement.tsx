@@ -7,9 +7,9 @@ import type { Schema } from '@/api/types';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useFormatter } from '@/hooks/useFormatter';
-import { useLocalAcknowledgements } from '@/hooks/useLocalAcknowledgements';
-import { usePermissions } from '@/hooks/usePermissions';
+import { usePermissions } from '@/hooks/account/usePermissions';
+import { useLocalAcknowledgements } from '@/hooks/alerts/useLocalAcknowledgements';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 
 type AlertAcknowledgementProps = {
   alert: Schema<'Alert'>;

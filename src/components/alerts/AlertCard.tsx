@@ -17,9 +17,9 @@ import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useFormatter } from '@/hooks/useFormatter';
-import { describeAlert, getAlertTitle } from '@/utils/alertMessages';
-import { openAlert } from '@/utils/alertNavigation';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { describeAlert, getAlertTitle } from '@/utils/alerts/alertMessages';
+import { openAlert } from '@/utils/alerts/alertNavigation';
 import { AlertAcknowledgement } from './AlertAcknowledgement';
 
 const ICON_TILES: Record<Schema<'Alert'>['kind'], ComponentProps<typeof IconTile>> = {

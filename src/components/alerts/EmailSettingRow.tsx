@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import type { Schema } from '@/api/types';
 import { Banner } from '@/components/ui/Banner';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useApiMutation } from '@/hooks/useApiMutation';
+import { useApiMutation } from '@/hooks/query/useApiMutation';
 import { showFailureToast } from '@/utils/toasts';
 
 type EmailSettingRowProps = { account: Schema<'Account'> };

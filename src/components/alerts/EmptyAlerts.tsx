@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schema } from '@/api/types';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import type { RefreshHandler } from '@/hooks/useRefreshControl';
+import type { RefreshHandler } from '@/hooks/ui/useRefreshControl';
 
 const APPEARANCES = {
   open: { icon: ShieldCheck, tone: 'success' },

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
-import { useAccount } from '@/hooks/useAccount';
-import { usePushNotifications } from '@/hooks/usePushNotifications';
+import { useAccount } from '@/hooks/account/useAccount';
+import { usePushNotifications } from '@/hooks/alerts/usePushNotifications';
 
 /** Offers push notifications until the user has answered, if the server can send them. */
 export function PushPrompt(): ReactNode {

@@ -8,7 +8,7 @@ import type { Schema } from '@/api/types';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { usePushNotifications } from '@/hooks/usePushNotifications';
+import { usePushNotifications } from '@/hooks/alerts/usePushNotifications';
 
 type PushSettingRowProps = { account: Schema<'Account'> };
 

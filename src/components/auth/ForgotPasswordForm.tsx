@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { EmailField } from '@/components/forms/EmailField';
 import { Form } from '@/components/forms/Form';
-import { useFieldSchemas } from '@/hooks/useFieldSchemas';
-import { useResetCodeRequest } from '@/hooks/useResetCodeRequest';
-import { useValidatedForm } from '@/hooks/useValidatedForm';
+import { useResetCodeRequest } from '@/hooks/account/useResetCodeRequest';
+import { useFieldSchemas } from '@/hooks/forms/useFieldSchemas';
+import { useValidatedForm } from '@/hooks/forms/useValidatedForm';
 import { FormIntro } from './FormIntro';
 
 type ForgotPasswordFormProps = { initialEmail: string };

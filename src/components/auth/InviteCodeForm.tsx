@@ -7,9 +7,9 @@ import inputLimits from '@/api/inputLimits.json';
 import type { RequestBody, Schema } from '@/api/types';
 import { Form } from '@/components/forms/Form';
 import { TextField } from '@/components/forms/TextField';
-import { useApiMutation } from '@/hooks/useApiMutation';
-import { useFieldSchemas } from '@/hooks/useFieldSchemas';
-import { useValidatedForm } from '@/hooks/useValidatedForm';
+import { useFieldSchemas } from '@/hooks/forms/useFieldSchemas';
+import { useValidatedForm } from '@/hooks/forms/useValidatedForm';
+import { useApiMutation } from '@/hooks/query/useApiMutation';
 import { FormIntro } from './FormIntro';
 
 export type VerifiedInvite = Schema<'InvitePreview'> & RequestBody<'previewInvite'>;

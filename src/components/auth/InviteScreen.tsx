@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { useStartPath } from '@/hooks/useStartPath';
+import { useStartPath } from '@/hooks/account/useStartPath';
 import { AcceptInviteForm } from './AcceptInviteForm';
 import { InviteCodeForm, type VerifiedInvite } from './InviteCodeForm';
 

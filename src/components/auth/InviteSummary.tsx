@@ -6,7 +6,7 @@ import type { Schema } from '@/api/types';
 import { Banner } from '@/components/ui/Banner';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/account/useAccount';
 
 type InviteSummaryProps = { invite: Schema<'InvitePreview'> };
 

@@ -8,9 +8,9 @@ import { EmailField } from '@/components/forms/EmailField';
 import { PasswordField } from '@/components/forms/PasswordField';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { Banner } from '@/components/ui/Banner';
-import { useApiMutation } from '@/hooks/useApiMutation';
-import { useFieldSchemas } from '@/hooks/useFieldSchemas';
-import { useValidatedForm } from '@/hooks/useValidatedForm';
+import { useFieldSchemas } from '@/hooks/forms/useFieldSchemas';
+import { useValidatedForm } from '@/hooks/forms/useValidatedForm';
+import { useApiMutation } from '@/hooks/query/useApiMutation';
 import { setSessionToken, useSessionStore } from '@/store/sessionStore';
 import { ForgotPasswordButton } from './ForgotPasswordButton';
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { useDisclosure } from '@/hooks/useDisclosure';
-import { useSignOut } from '@/hooks/useSignOut';
+import { useSignOut } from '@/hooks/account/useSignOut';
+import { useDisclosure } from '@/hooks/ui/useDisclosure';
 
 type SignOutButtonProps = { variant: 'plain' | 'plainDestructive' };
 

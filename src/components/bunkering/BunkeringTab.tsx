@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schema } from '@/api/types';
 import { QueryContent } from '@/components/query/QueryContent';
-import { useBunkerSessions } from '@/hooks/useBunkerSessions';
+import { useBunkerSessions } from '@/hooks/bunkering/useBunkerSessions';
 import { SessionList } from './SessionList';
 
 type BunkeringTabProps = { vessel: Schema<'Dashboard'> };

@@ -10,10 +10,10 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { QuantityText } from '@/components/ui/QuantityText';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useFormatter } from '@/hooks/useFormatter';
-import { formatProgress, formatResult } from '@/utils/bunkerQuantities';
-import { getVerdict } from '@/utils/bunkerVerdict';
-import { describeTanks } from '@/utils/bunkerWarnings';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { formatProgress, formatResult } from '@/utils/bunkering/bunkerQuantities';
+import { getVerdict } from '@/utils/bunkering/bunkerVerdict';
+import { describeTanks } from '@/utils/bunkering/bunkerWarnings';
 import { LiveBadge } from './LiveBadge';
 import { VERDICT_STYLES } from './verdictStyles';
 

@@ -4,7 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import Scale from 'lucide-react-native/icons/scale';
 import type { Tone } from '@/theme/tokens';
-import type { Verdict } from '@/utils/bunkerVerdict';
+import type { Verdict } from '@/utils/bunkering/bunkerVerdict';
 
 export const VERDICT_STYLES: Record<Verdict, { tone: Tone; icon: LucideIcon }> = {
   short: { tone: 'danger', icon: Scale },

@@ -1,8 +1,8 @@
 import { minIndex } from 'd3-array';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatter } from '@/hooks/useFormatter';
-import { findIndexRanges } from '@/utils/indexRanges';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { findIndexRanges } from '@/utils/charts/indexRanges';
 import { BarShape, type BarAppearance } from './BarShape';
 import { ChartCursor } from './ChartCursor';
 import { ChartFrame } from './ChartFrame';

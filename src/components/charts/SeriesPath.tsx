@@ -2,8 +2,8 @@ import { useId, type ReactNode } from 'react';
 import { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import type { FillColor } from '@/components/ui/colorClasses';
 import { useColors } from '@/theme/ThemeContext';
-import { findIndexRanges } from '@/utils/indexRanges';
-import { buildSeriesPaths, hasValue, type SeriesPoint } from '@/utils/seriesPaths';
+import { findIndexRanges } from '@/utils/charts/indexRanges';
+import { buildSeriesPaths, hasValue, type SeriesPoint } from '@/utils/charts/seriesPaths';
 import { PLOT_BOTTOM, type LinearScale } from './chartLayout';
 
 const DENSE_POINT_COUNT = 120;

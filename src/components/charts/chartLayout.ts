@@ -1,6 +1,6 @@
 import { pairs } from 'd3-array';
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
-import { countDecimals, type QuantityFormatter } from '@/utils/quantityFormat';
+import { countDecimals, type QuantityFormatter } from '@/utils/format/quantityFormat';
 
 export const CHART_HEIGHT = 208;
 export const PLOT_TOP = 10;

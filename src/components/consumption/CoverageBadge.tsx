@@ -9,9 +9,9 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { ValueRow } from '@/components/ui/ValueRow';
-import { useDisclosure } from '@/hooks/useDisclosure';
-import { useFormatter } from '@/hooks/useFormatter';
-import { formatCoverage, isLowCoverage, isPartialCoverage } from '@/utils/coverage';
+import { useDisclosure } from '@/hooks/ui/useDisclosure';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { formatCoverage, isLowCoverage, isPartialCoverage } from '@/utils/reports/coverage';
 
 type CoverageBadgeProps = { coveragePct: number | null; engines?: Schema<'EngineConsumption'>[] };
 

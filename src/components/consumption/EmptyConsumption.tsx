@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import type { Schema } from '@/api/types';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { usePermissions } from '@/hooks/usePermissions';
+import { usePermissions } from '@/hooks/account/usePermissions';
 
 const CAUSES = {
   noEngines: { icon: Cog, screen: 'engine' },

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Figure } from '@/components/ui/Figure';
 import { FigureGrid } from '@/components/ui/FigureGrid';
-import { useFormatter } from '@/hooks/useFormatter';
-import { formatFigure, type FigureName } from '@/utils/figures';
-import type { Quantity } from '@/utils/quantityFormat';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import type { Quantity } from '@/utils/format/quantityFormat';
+import { formatFigure, type FigureName } from '@/utils/reports/figures';
 
 const MIN_COLUMN_WIDTH = 84;
 const CHARACTER_WIDTHS = { value: 12, unit: 7 };

@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import type { FillColor } from '@/components/ui/colorClasses';
 import { ColorDot } from '@/components/ui/ColorDot';
 import { Text } from '@/components/ui/Text';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 
 /** In a narrower window, or with large text, the hours go below the label. */
 const MIN_SINGLE_LINE_WIDTH = 360;

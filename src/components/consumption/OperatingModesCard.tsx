@@ -7,8 +7,8 @@ import type { Schema } from '@/api/types';
 import { Card } from '@/components/ui/Card';
 import { FILL_CLASSES, type FillColor } from '@/components/ui/colorClasses';
 import { Text } from '@/components/ui/Text';
-import { useFormatter } from '@/hooks/useFormatter';
-import { roundFuelParts } from '@/utils/fuelRounding';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { roundFuelParts } from '@/utils/reports/fuelRounding';
 import { FuelShareRow } from './FuelShareRow';
 
 const SPEED_LIMITS_KN = { stationary: 0.5, transit: 6 };

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { Schema } from '@/api/types';
 import { Figure } from '@/components/ui/Figure';
 import { FigureGrid } from '@/components/ui/FigureGrid';
-import { useFormatter } from '@/hooks/useFormatter';
-import { formatFigure } from '@/utils/figures';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { formatFigure } from '@/utils/reports/figures';
 
 type SlowdownFiguresProps = { slowdown: Schema<'Slowdown'> };
 

@@ -5,7 +5,7 @@ import type { Schema } from '@/api/types';
 import { BarChart, type Bar } from '@/components/charts/BarChart';
 import { ChartLegend } from '@/components/charts/ChartLegend';
 import { Text } from '@/components/ui/Text';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 
 type SpeedBandChartProps = { bands: Schema<'SpeedBand'>[] };
 

@@ -7,9 +7,9 @@ import { Card } from '@/components/ui/Card';
 import { InsightCard } from '@/components/ui/InsightCard';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 import { describeError } from '@/i18n/describeError';
-import { formatFigure } from '@/utils/figures';
+import { formatFigure } from '@/utils/reports/figures';
 import { SlowdownFigures } from './SlowdownFigures';
 import { SpeedBandChart } from './SpeedBandChart';
 

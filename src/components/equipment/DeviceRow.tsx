@@ -5,11 +5,11 @@ import type { Schema } from '@/api/types';
 import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { useDisclosure } from '@/hooks/useDisclosure';
-import { useFormatter } from '@/hooks/useFormatter';
-import { describeDeviceError, findCurrentError } from '@/utils/deviceErrors';
-import { MS_PER_SECOND } from '@/utils/time';
+import { useCurrentTime } from '@/hooks/ui/useCurrentTime';
+import { useDisclosure } from '@/hooks/ui/useDisclosure';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { describeDeviceError, findCurrentError } from '@/utils/equipment/deviceErrors';
+import { MS_PER_SECOND } from '@/utils/time/instants';
 import { DeviceSheet } from './DeviceSheet';
 
 type DeviceRowProps = { vessel: Schema<'Dashboard'>; device: Schema<'Device'> };

@@ -9,10 +9,10 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { ValueRow } from '@/components/ui/ValueRow';
-import { useApiMutation } from '@/hooks/useApiMutation';
-import { useDisclosure } from '@/hooks/useDisclosure';
-import { useFormatter } from '@/hooks/useFormatter';
-import { describeDeviceError, findCurrentError } from '@/utils/deviceErrors';
+import { useApiMutation } from '@/hooks/query/useApiMutation';
+import { useDisclosure } from '@/hooks/ui/useDisclosure';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { describeDeviceError, findCurrentError } from '@/utils/equipment/deviceErrors';
 import { SampleRequestButton } from './SampleRequestButton';
 
 type DeviceSheetProps = {

@@ -7,9 +7,9 @@ import type { Schema } from '@/api/types';
 import { QueryContent } from '@/components/query/QueryContent';
 import { Row } from '@/components/ui/Row';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { useEquipment } from '@/hooks/useEquipment';
-import { useFormatter } from '@/hooks/useFormatter';
-import { countDecimals, type Unit } from '@/utils/quantityFormat';
+import { useEquipment } from '@/hooks/fleet/useEquipment';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { countDecimals, type Unit } from '@/utils/format/quantityFormat';
 import { DeviceRow } from './DeviceRow';
 import { EquipmentSection } from './EquipmentSection';
 

@@ -4,7 +4,7 @@ import type { Schema } from '@/api/types';
 import { Button } from '@/components/ui/Button';
 import { useServices } from '@/services/services';
 import { copyToClipboard } from '@/utils/clipboard';
-import { buildSampleRequest } from '@/utils/sampleRequest';
+import { buildSampleRequest } from '@/utils/equipment/sampleRequest';
 
 const KEY_PLACEHOLDER = 'YOUR_DEVICE_KEY';
 

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { usePermissions } from '@/hooks/usePermissions';
-import type { RefreshHandler } from '@/hooks/useRefreshControl';
+import { usePermissions } from '@/hooks/account/usePermissions';
+import type { RefreshHandler } from '@/hooks/ui/useRefreshControl';
 
 type EmptyFleetProps = { onRefresh: RefreshHandler };
 

@@ -9,9 +9,9 @@ import { CardList } from '@/components/ui/CardList';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
-import type { RefreshHandler } from '@/hooks/useRefreshControl';
-import { useVesselSearch } from '@/hooks/useVesselSearch';
-import { filterFleet, FLEET_FILTERS, type FleetFilter } from '@/utils/fleetFilters';
+import { useVesselSearch } from '@/hooks/fleet/useVesselSearch';
+import type { RefreshHandler } from '@/hooks/ui/useRefreshControl';
+import { filterFleet, FLEET_FILTERS, type FleetFilter } from '@/utils/fleet/fleetFilters';
 import { FleetSummaryCard } from './FleetSummaryCard';
 import { VesselCard } from './VesselCard';
 

@@ -4,7 +4,7 @@ import type { Schema } from '@/api/types';
 import { Card } from '@/components/ui/Card';
 import { Figure } from '@/components/ui/Figure';
 import { FigureGrid } from '@/components/ui/FigureGrid';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 
 type FleetSummaryCardProps = { fleet: Schema<'Fleet'> };
 

@@ -11,8 +11,8 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { QuantityText } from '@/components/ui/QuantityText';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useFormatter } from '@/hooks/useFormatter';
-import { describeBunkerProgress } from '@/utils/bunkerProgress';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { describeBunkerProgress } from '@/utils/bunkering/bunkerProgress';
 import { openVessel } from '@/utils/navigation';
 import { StatusBadge } from './StatusBadge';
 

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import type { FieldPathByValue, FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import type { ValidatedForm } from '@/hooks/useValidatedForm';
+import type { ValidatedForm } from '@/hooks/forms/useValidatedForm';
 
 /** The props that every form field shares. */
 export type FieldProps<Fields extends FieldValues, Output> = {

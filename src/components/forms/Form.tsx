@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
-import type { ValidatedForm } from '@/hooks/useValidatedForm';
+import type { ValidatedForm } from '@/hooks/forms/useValidatedForm';
 import { useIsOffline } from '@/store/connectivityStore';
 import { useIsSignedIn } from '@/store/sessionStore';
 import { DiscardGuard } from './DiscardGuard';

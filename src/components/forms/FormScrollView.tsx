@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { useBottomInset } from '@/hooks/useBottomInset';
+import { useBottomInset } from '@/hooks/ui/useBottomInset';
 import { SCREEN_GUTTER } from '@/theme/tokens';
 
 /** Leaves room for the focused field's hint or error above the keyboard. */

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/Text';
-import type { Unit } from '@/utils/quantityFormat';
+import type { Unit } from '@/utils/format/quantityFormat';
 import { TextField, type TextFieldProps } from './TextField';
 
 type NumberFieldProps<Fields extends FieldValues, Output> = TextFieldProps<Fields, Output> & {

@@ -3,7 +3,7 @@ import { useFormState, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import type { ValidatedForm } from '@/hooks/useValidatedForm';
+import type { ValidatedForm } from '@/hooks/forms/useValidatedForm';
 import { useIsSignedIn } from '@/store/sessionStore';
 
 type SubmitButtonProps<Fields extends FieldValues, Output> = Pick<

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldPathByValue } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { ValidatedForm } from '@/hooks/useValidatedForm';
-import type { TimeSpanInput } from '@/utils/timeSpan';
+import type { ValidatedForm } from '@/hooks/forms/useValidatedForm';
+import type { TimeSpanInput } from '@/utils/time/timeSpan';
 import { DateField } from './DateField';
 import { FieldRow } from './FieldRow';
 

@@ -12,8 +12,8 @@ import { Badge } from '@/components/ui/Badge';
 import { Figure } from '@/components/ui/Figure';
 import { FigureGrid } from '@/components/ui/FigureGrid';
 import { InsightCard } from '@/components/ui/InsightCard';
-import { useFormatter } from '@/hooks/useFormatter';
-import { describeAnomaly, listEvidenceFigures } from '@/utils/anomalyEvidence';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { describeAnomaly, listEvidenceFigures } from '@/utils/maintenance/anomalyEvidence';
 
 const ICONS = {
   flow_spike: Activity,

@@ -5,7 +5,7 @@ import type { Schema } from '@/api/types';
 import { QueryContent } from '@/components/query/QueryContent';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { useMaintenance } from '@/hooks/useMaintenance';
+import { useMaintenance } from '@/hooks/maintenance/useMaintenance';
 import { AnomalyCard } from './AnomalyCard';
 
 /** Anomalies have no id. There is at most one per kind, tank or engine, and sensor or condition. */

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { withId } from '@/api/client';
 import { DestructiveButton } from '@/components/ui/DestructiveButton';
-import { useApiMutation } from '@/hooks/useApiMutation';
+import { useApiMutation } from '@/hooks/query/useApiMutation';
 import { goBack } from '@/utils/navigation';
 import { showSuccessToast } from '@/utils/toasts';
 

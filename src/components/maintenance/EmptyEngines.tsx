@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { usePermissions } from '@/hooks/usePermissions';
+import { usePermissions } from '@/hooks/account/usePermissions';
 
 type EmptyEnginesProps = { vesselId: string };
 

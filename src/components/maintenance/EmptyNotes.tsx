@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { usePermissions } from '@/hooks/usePermissions';
-import type { RefreshHandler } from '@/hooks/useRefreshControl';
+import { usePermissions } from '@/hooks/account/usePermissions';
+import type { RefreshHandler } from '@/hooks/ui/useRefreshControl';
 import { AddNoteButton } from './AddNoteButton';
 
 type EmptyNotesProps = { vesselId: string; onRefresh: RefreshHandler };

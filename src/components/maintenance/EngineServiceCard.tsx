@@ -6,13 +6,13 @@ import { Figure } from '@/components/ui/Figure';
 import { FigureGrid } from '@/components/ui/FigureGrid';
 import { InsightCard } from '@/components/ui/InsightCard';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 import type { Tone } from '@/theme/tokens';
 import {
   describeServiceSchedule,
   getServiceStatus,
   type ServiceStatus,
-} from '@/utils/serviceSchedule';
+} from '@/utils/maintenance/serviceSchedule';
 import { ServiceActions } from './ServiceActions';
 import { StaleCounterNote } from './StaleCounterNote';
 

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import type { Schema } from '@/api/types';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { usePermissions } from '@/hooks/usePermissions';
+import { usePermissions } from '@/hooks/account/usePermissions';
 import { NoteCheckbox } from './NoteCheckbox';
 import { NoteContent } from './NoteContent';
 

@@ -6,7 +6,7 @@ import { withId } from '@/api/client';
 import type { Schema } from '@/api/types';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { useApiMutation } from '@/hooks/useApiMutation';
+import { useApiMutation } from '@/hooks/query/useApiMutation';
 import { playSelectionHaptic } from '@/utils/haptics';
 import { showFailureToast } from '@/utils/toasts';
 

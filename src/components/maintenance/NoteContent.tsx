@@ -6,10 +6,10 @@ import { View } from 'react-native';
 import type { Schema } from '@/api/types';
 import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
-import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { useFormatter } from '@/hooks/useFormatter';
-import { getDueStatus } from '@/utils/maintenanceNotes';
-import { MS_PER_MINUTE } from '@/utils/time';
+import { useCurrentTime } from '@/hooks/ui/useCurrentTime';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { getDueStatus } from '@/utils/maintenance/maintenanceNotes';
+import { MS_PER_MINUTE } from '@/utils/time/instants';
 
 const DUE_TONES = { overdue: 'danger', today: 'warning', upcoming: 'accent' } as const;
 

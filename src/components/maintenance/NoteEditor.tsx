@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { withId } from '@/api/client';
 import type { Schema } from '@/api/types';
 import { QueryContent } from '@/components/query/QueryContent';
-import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { useScreenQuery } from '@/hooks/query/useScreenQuery';
 import { NoteForm } from './NoteForm';
 
 type NoteEditorProps = { vessel: Schema<'Dashboard'>; noteId: string };

@@ -2,11 +2,11 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
-import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { useFormatter } from '@/hooks/useFormatter';
-import { useNotes } from '@/hooks/useNotes';
-import { getDueStatus } from '@/utils/maintenanceNotes';
-import { MS_PER_MINUTE } from '@/utils/time';
+import { useNotes } from '@/hooks/maintenance/useNotes';
+import { useCurrentTime } from '@/hooks/ui/useCurrentTime';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { getDueStatus } from '@/utils/maintenance/maintenanceNotes';
+import { MS_PER_MINUTE } from '@/utils/time/instants';
 
 type OverdueNotesBannerProps = { vesselId: string; onPress: () => void };
 

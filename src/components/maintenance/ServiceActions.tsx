@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schema } from '@/api/types';
 import { Button } from '@/components/ui/Button';
-import { useDisclosure } from '@/hooks/useDisclosure';
-import { usePermissions } from '@/hooks/usePermissions';
+import { usePermissions } from '@/hooks/account/usePermissions';
+import { useDisclosure } from '@/hooks/ui/useDisclosure';
 import { ServiceHistorySheet } from './ServiceHistorySheet';
 
 type ServiceActionsProps = { vesselId: string; engine: Schema<'EngineMaintenance'> };

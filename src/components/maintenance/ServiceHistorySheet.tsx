@@ -7,7 +7,7 @@ import { QuantityText } from '@/components/ui/QuantityText';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 
 type ServiceHistorySheetProps = { engine: Schema<'EngineMaintenance'>; onClose: () => void };
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryContent } from '@/components/query/QueryContent';
 import { Banner } from '@/components/ui/Banner';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { useMaintenance } from '@/hooks/useMaintenance';
+import { useMaintenance } from '@/hooks/maintenance/useMaintenance';
 import { EmptyEngines } from './EmptyEngines';
 import { EngineServiceCard } from './EngineServiceCard';
 import { OverdueNotesBanner } from './OverdueNotesBanner';

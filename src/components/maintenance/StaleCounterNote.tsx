@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/Text';
-import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { useFormatter } from '@/hooks/useFormatter';
-import { MS_PER_HOUR, MS_PER_MINUTE, toEpochMs } from '@/utils/time';
+import { useCurrentTime } from '@/hooks/ui/useCurrentTime';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { MS_PER_HOUR, MS_PER_MINUTE, toEpochMs } from '@/utils/time/instants';
 
 type StaleCounterNoteProps = { readingTime: string };
 

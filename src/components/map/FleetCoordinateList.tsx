@@ -10,7 +10,7 @@ import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
-import { useVesselSearch } from '@/hooks/useVesselSearch';
+import { useVesselSearch } from '@/hooks/fleet/useVesselSearch';
 import { ListReasonBanner, type ListReason } from './ListReasonBanner';
 import { PositionCard } from './PositionCard';
 

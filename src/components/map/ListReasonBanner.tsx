@@ -2,7 +2,7 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
-import type { MapFailure } from '@/hooks/useMapMode';
+import type { MapFailure } from '@/hooks/map/useMapMode';
 
 export type ListReason = MapFailure | 'noPositions';
 

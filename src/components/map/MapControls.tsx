@@ -7,7 +7,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Schema } from '@/api/types';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { IconButton } from '@/components/ui/IconButton';
-import type { TrackState } from '@/hooks/useTrack';
+import type { TrackState } from '@/hooks/map/useTrack';
 
 export const CONTROL_ROW_HEIGHT = 44;
 

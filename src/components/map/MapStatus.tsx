@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { FreshnessBanner, type QueryState } from '@/components/query/FreshnessBanner';
 import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
-import type { TrackState } from '@/hooks/useTrack';
+import type { TrackState } from '@/hooks/map/useTrack';
 import { useIsOffline } from '@/store/connectivityStore';
 import { getOutdatedQuery } from './getOutdatedQuery';
 

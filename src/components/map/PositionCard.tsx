@@ -5,7 +5,7 @@ import { StatusBadge } from '@/components/fleet/StatusBadge';
 import { QuantityText } from '@/components/ui/QuantityText';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 import { openVessel } from '@/utils/navigation';
 import { PositionText } from './PositionText';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schema } from '@/api/types';
 import { Text, type TextVariant } from '@/components/ui/Text';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 import { PositionTime } from './PositionTime';
 
 type PositionTextProps = { vessel: Schema<'VesselSummary'>; variant: TextVariant };

@@ -2,7 +2,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
-import type { MapMode } from '@/hooks/useMapMode';
+import type { MapMode } from '@/hooks/map/useMapMode';
 
 type ShowMapButtonProps = { mode: MapMode };
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { Schema } from '@/api/types';
 import { Figure } from '@/components/ui/Figure';
 import { FigureGrid } from '@/components/ui/FigureGrid';
-import { useFormatter } from '@/hooks/useFormatter';
-import type { TrackState } from '@/hooks/useTrack';
+import type { TrackState } from '@/hooks/map/useTrack';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 
 type TrackFiguresProps = { position: Schema<'Position'> | null; track: TrackState };
 

@@ -7,7 +7,7 @@ import { Badge } from '@/components/ui/Badge';
 import { CardSegment } from '@/components/ui/CardSegment';
 import { QuantityText } from '@/components/ui/QuantityText';
 import { Text } from '@/components/ui/Text';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 
 type TrackPointRowProps = { point: Schema<'TrackPoint'>; index: number; rowCount: number };
 

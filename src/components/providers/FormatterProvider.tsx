@@ -1,13 +1,13 @@
 import { useLocales } from 'expo-localization';
 import { useEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
-import { useAccount } from '@/hooks/useAccount';
-import { FormatterContext, type Formatter } from '@/hooks/useFormatter';
+import { useAccount } from '@/hooks/account/useAccount';
+import { FormatterContext, type Formatter } from '@/hooks/ui/useFormatter';
 import { i18n } from '@/i18n';
 import { resolveLocale } from '@/i18n/locale';
 import { useSettingsStore } from '@/store/settingsStore';
-import { createPositionFormatter } from '@/utils/positionFormat';
-import { createQuantityFormatter } from '@/utils/quantityFormat';
-import { createTimeFormatter } from '@/utils/timeFormat';
+import { createPositionFormatter } from '@/utils/format/positionFormat';
+import { createQuantityFormatter } from '@/utils/format/quantityFormat';
+import { createTimeFormatter } from '@/utils/time/timeFormat';
 
 export function FormatterProvider({ children }: PropsWithChildren): ReactNode {
   const [phoneLocale] = useLocales();

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 import { useIsOffline } from '@/store/connectivityStore';
 
 export type QueryState<Data> = Pick<

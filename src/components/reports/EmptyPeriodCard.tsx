@@ -6,9 +6,9 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
-import { useFormatter } from '@/hooks/useFormatter';
-import type { PeriodSelection } from '@/hooks/usePeriodSelection';
-import { containsDate } from '@/utils/reportPeriods';
+import type { PeriodSelection } from '@/hooks/reports/usePeriodSelection';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { containsDate } from '@/utils/reports/reportPeriods';
 
 type Action = { label: string; onPress: () => void };
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/Text';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 
 /** A smaller change would be shown as 0.0%. */
 const MIN_CHANGE_PCT = 0.05;

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import type { Schema } from '@/api/types';
 import { QueryContent } from '@/components/query/QueryContent';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { useFleetReport } from '@/hooks/useFleetReport';
-import type { PeriodSelection } from '@/hooks/usePeriodSelection';
-import { hasMeasurements } from '@/utils/reportFigures';
+import { useFleetReport } from '@/hooks/reports/useFleetReport';
+import type { PeriodSelection } from '@/hooks/reports/usePeriodSelection';
+import { hasMeasurements } from '@/utils/reports/reportFigures';
 import { EmptyPeriodCard } from './EmptyPeriodCard';
 import { FleetComparison } from './FleetComparison';
 

@@ -7,8 +7,8 @@ import type { Schema } from '@/api/types';
 import { IconButton } from '@/components/ui/IconButton';
 import type { Option } from '@/components/ui/options';
 import { Text } from '@/components/ui/Text';
-import type { FleetSort } from '@/utils/fleetReportSort';
-import { listReportFigures } from '@/utils/reportFigures';
+import type { FleetSort } from '@/utils/reports/fleetReportSort';
+import { listReportFigures } from '@/utils/reports/reportFigures';
 import { InlinePicker } from './InlinePicker';
 
 const DIRECTIONS = {

@@ -5,7 +5,7 @@ import type { SelectionProps } from '@/components/ui/options';
 import { PickerSheet } from '@/components/ui/PickerSheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useDisclosure } from '@/hooks/useDisclosure';
+import { useDisclosure } from '@/hooks/ui/useDisclosure';
 
 type InlinePickerProps<Value> = SelectionProps<Value> & { title: string };
 

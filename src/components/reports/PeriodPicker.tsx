@@ -9,17 +9,17 @@ import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useDisclosure } from '@/hooks/useDisclosure';
-import { useFormatter } from '@/hooks/useFormatter';
-import type { PeriodSelection } from '@/hooks/usePeriodSelection';
+import type { PeriodSelection } from '@/hooks/reports/usePeriodSelection';
+import { useDisclosure } from '@/hooks/ui/useDisclosure';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 import { useServices } from '@/services/services';
 import {
   formatPeriod,
   getCalendarPeriod,
   MIN_REPORT_DATE,
   type PeriodType,
-} from '@/utils/reportPeriods';
-import { addDays } from '@/utils/time';
+} from '@/utils/reports/reportPeriods';
+import { addDays } from '@/utils/time/instants';
 
 const PERIOD_TYPES: PeriodType[] = ['daily', 'weekly', 'monthly', 'yearly'];
 

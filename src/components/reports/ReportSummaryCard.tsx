@@ -8,10 +8,10 @@ import { FigureSummary } from '@/components/consumption/FigureSummary';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { useFormatter } from '@/hooks/useFormatter';
-import { formatCoverage, isLowCoverage, isPartialCoverage } from '@/utils/coverage';
-import type { FigureName } from '@/utils/figures';
-import { listReportFigures } from '@/utils/reportFigures';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { formatCoverage, isLowCoverage, isPartialCoverage } from '@/utils/reports/coverage';
+import type { FigureName } from '@/utils/reports/figures';
+import { listReportFigures } from '@/utils/reports/reportFigures';
 import { FigureChange } from './FigureChange';
 
 const FUEL_FIGURES: FigureName[] = ['fuel_l', 'fuel_t', 'l_per_nm', 'co2_t'];

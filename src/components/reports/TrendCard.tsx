@@ -5,11 +5,11 @@ import { BarChart, type Bar } from '@/components/charts/BarChart';
 import { ChartHeader } from '@/components/charts/ChartHeader';
 import { ChartLegend } from '@/components/charts/ChartLegend';
 import { Card } from '@/components/ui/Card';
-import { useFormatter } from '@/hooks/useFormatter';
-import { formatCoverage, isLowCoverage, isPartialCoverage } from '@/utils/coverage';
-import { formatFigure, getFigureUnit, type FigureName } from '@/utils/figures';
-import { listReportFigures } from '@/utils/reportFigures';
-import { formatPeriod, formatPeriodTick } from '@/utils/reportPeriods';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { formatCoverage, isLowCoverage, isPartialCoverage } from '@/utils/reports/coverage';
+import { formatFigure, getFigureUnit, type FigureName } from '@/utils/reports/figures';
+import { listReportFigures } from '@/utils/reports/reportFigures';
+import { formatPeriod, formatPeriodTick } from '@/utils/reports/reportPeriods';
 import { InlinePicker } from './InlinePicker';
 
 /** From this value the axis is in thousands, which keeps its labels short. */

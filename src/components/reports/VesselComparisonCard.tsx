@@ -8,11 +8,11 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { QuantityText } from '@/components/ui/QuantityText';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 import { selectReportVessel } from '@/store/reportStore';
-import { formatCoverage, isLowCoverage, isPartialCoverage } from '@/utils/coverage';
-import { formatFigure, type FigureName } from '@/utils/figures';
-import { hasMeasurements, listReportFigures } from '@/utils/reportFigures';
+import { formatCoverage, isLowCoverage, isPartialCoverage } from '@/utils/reports/coverage';
+import { formatFigure, type FigureName } from '@/utils/reports/figures';
+import { hasMeasurements, listReportFigures } from '@/utils/reports/reportFigures';
 
 const SECONDARY_FIGURE_COUNT = 2;
 

@@ -8,11 +8,11 @@ import { GroupedList } from '@/components/ui/GroupedList';
 import { OptionRow } from '@/components/ui/OptionRow';
 import type { Option } from '@/components/ui/options';
 import { SearchField } from '@/components/ui/SearchField';
-import { useReportVessel } from '@/hooks/useReportVessel';
-import { useVesselSearch } from '@/hooks/useVesselSearch';
+import { useVesselSearch } from '@/hooks/fleet/useVesselSearch';
+import { useReportVessel } from '@/hooks/reports/useReportVessel';
 import { selectReportVessel } from '@/store/reportStore';
 import { goBack } from '@/utils/navigation';
-import { containsSearchWords } from '@/utils/textSearch';
+import { containsSearchWords } from '@/utils/text/textSearch';
 
 type VesselPickerListProps = { vessels: Schema<'VesselSummary'>[] };
 

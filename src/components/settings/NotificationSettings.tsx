@@ -4,7 +4,7 @@ import { EmailSettingRow } from '@/components/alerts/EmailSettingRow';
 import { PushSettingRow } from '@/components/alerts/PushSettingRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/account/useAccount';
 
 export function NotificationSettings(): ReactNode {
   const { t } = useTranslation();

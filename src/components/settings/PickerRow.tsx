@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { SelectionProps } from '@/components/ui/options';
 import { PickerSheet } from '@/components/ui/PickerSheet';
 import { Row } from '@/components/ui/Row';
-import { useDisclosure } from '@/hooks/useDisclosure';
+import { useDisclosure } from '@/hooks/ui/useDisclosure';
 
 type PickerRowProps<Value> = SelectionProps<Value> & { icon: LucideIcon; title: string };
 

@@ -8,7 +8,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import type { Language } from '@/i18n';
 import { updateSettings, useSettingsStore } from '@/store/settingsStore';
-import { STOCK_UNITS } from '@/utils/quantityFormat';
+import { STOCK_UNITS } from '@/utils/format/quantityFormat';
 import { PickerRow } from './PickerRow';
 
 /** Each language is named in itself, so that a user can find it from any other. */

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schema } from '@/api/types';
 import { IconTile } from '@/components/ui/IconTile';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 import { PersonRow } from './PersonRow';
 
 type InviteRowProps = { invite: Schema<'Invite'>; onPress: () => void };

@@ -9,9 +9,9 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { ValueRow } from '@/components/ui/ValueRow';
-import { useApiMutation } from '@/hooks/useApiMutation';
-import { useDisclosure } from '@/hooks/useDisclosure';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useApiMutation } from '@/hooks/query/useApiMutation';
+import { useDisclosure } from '@/hooks/ui/useDisclosure';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 import { showFailureToast, showSuccessToast } from '@/utils/toasts';
 import { InviteCodeSheet } from './InviteCodeSheet';
 

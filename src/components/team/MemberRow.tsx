@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schema } from '@/api/types';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/account/useAccount';
 import { getDisplayName } from '@/utils/team';
 import { Avatar } from './Avatar';
 import { PersonRow } from './PersonRow';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schema } from '@/api/types';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { useApiMutation } from '@/hooks/useApiMutation';
+import { useApiMutation } from '@/hooks/query/useApiMutation';
 import { setSessionToken } from '@/store/sessionStore';
 import { getDisplayName } from '@/utils/team';
 import { showSuccessToast } from '@/utils/toasts';

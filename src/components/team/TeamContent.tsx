@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryContent } from '@/components/query/QueryContent';
 import { Button } from '@/components/ui/Button';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
-import { useTeam } from '@/hooks/useTeam';
+import { useTeam } from '@/hooks/account/useTeam';
 import { TeamList } from './TeamList';
 
 export function TeamContent(): ReactNode {

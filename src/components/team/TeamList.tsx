@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schema } from '@/api/types';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { GroupedList } from '@/components/ui/GroupedList';
-import type { RefreshHandler } from '@/hooks/useRefreshControl';
+import type { RefreshHandler } from '@/hooks/ui/useRefreshControl';
 import { ROLES } from '@/utils/team';
 import { InviteRow } from './InviteRow';
 import { InviteSheet } from './InviteSheet';

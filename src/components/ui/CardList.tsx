@@ -1,8 +1,8 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useBottomInset } from '@/hooks/useBottomInset';
-import { useRefreshControl, type RefreshHandler } from '@/hooks/useRefreshControl';
+import { useBottomInset } from '@/hooks/ui/useBottomInset';
+import { useRefreshControl, type RefreshHandler } from '@/hooks/ui/useRefreshControl';
 import { CARD_GAP, SCREEN_GUTTER } from '@/theme/tokens';
 
 type CardListProps<Item> = Omit<FlashListProps<Item>, 'onRefresh'> & { onRefresh?: RefreshHandler };

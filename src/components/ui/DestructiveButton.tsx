@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useDisclosure } from '@/hooks/useDisclosure';
+import { useDisclosure } from '@/hooks/ui/useDisclosure';
 import { Button } from './Button';
 import { ConfirmSheet } from './ConfirmSheet';
 

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import type { RefreshHandler } from '@/hooks/useRefreshControl';
+import type { RefreshHandler } from '@/hooks/ui/useRefreshControl';
 import { CardList } from './CardList';
 import { CardSegment } from './CardSegment';
 import { Section } from './Section';

@@ -1,7 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDisclosure } from '@/hooks/useDisclosure';
+import { useDisclosure } from '@/hooks/ui/useDisclosure';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Icon } from './Icon';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { useAnimatedPercentage } from '@/hooks/useAnimatedPercentage';
+import { useAnimatedPercentage } from '@/hooks/ui/useAnimatedPercentage';
 import { useColors } from '@/theme/ThemeContext';
 import type { Tone } from '@/theme/tokens';
 

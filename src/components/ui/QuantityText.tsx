@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { Quantity } from '@/utils/quantityFormat';
+import type { Quantity } from '@/utils/format/quantityFormat';
 import type { TextColor } from './colorClasses';
 import { Text, UNSET_LINE_HEIGHT, type TextVariant } from './Text';
 

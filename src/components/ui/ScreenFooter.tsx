@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useBottomInset } from '@/hooks/useBottomInset';
+import { useBottomInset } from '@/hooks/ui/useBottomInset';
 import { SCREEN_GUTTER } from '@/theme/tokens';
 
 /** Holds a screen's main action below its scrolling content, clear of the home indicator. */

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useBottomInset } from '@/hooks/useBottomInset';
-import { useRefreshControl, type RefreshHandler } from '@/hooks/useRefreshControl';
+import { useBottomInset } from '@/hooks/ui/useBottomInset';
+import { useRefreshControl, type RefreshHandler } from '@/hooks/ui/useRefreshControl';
 import { CARD_GAP, SCREEN_GUTTER } from '@/theme/tokens';
 
 type ScrollContentProps = PropsWithChildren<{

@@ -4,7 +4,7 @@ import type { Schema } from '@/api/types';
 import { Figure } from '@/components/ui/Figure';
 import { FigureGrid } from '@/components/ui/FigureGrid';
 import { InsightCard } from '@/components/ui/InsightCard';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 
 type EnduranceCardProps = { vessel: Schema<'Dashboard'> };
 

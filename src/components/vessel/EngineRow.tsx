@@ -6,7 +6,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { QuantityText } from '@/components/ui/QuantityText';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 import { StaleValueNote } from './StaleValueNote';
 
 type EngineRowProps = { vessel: Schema<'Dashboard'>; engine: Schema<'EngineGauge'> };

@@ -5,7 +5,7 @@ import type { Schema } from '@/api/types';
 import { Card } from '@/components/ui/Card';
 import { Figure } from '@/components/ui/Figure';
 import { Text } from '@/components/ui/Text';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 import { SCREEN_GUTTER } from '@/theme/tokens';
 import { TankGauge } from './TankGauge';
 

@@ -5,8 +5,8 @@ import { Card } from '@/components/ui/Card';
 import { Figure } from '@/components/ui/Figure';
 import { FigureGrid } from '@/components/ui/FigureGrid';
 import { Text } from '@/components/ui/Text';
-import { useFormatter } from '@/hooks/useFormatter';
-import { MISSING_VALUE } from '@/utils/quantityFormat';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { MISSING_VALUE } from '@/utils/format/quantityFormat';
 import { StaleValueNote } from './StaleValueNote';
 
 type NavigationCardProps = { vessel: Schema<'Dashboard'> };

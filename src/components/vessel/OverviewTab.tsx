@@ -7,7 +7,7 @@ import { Banner } from '@/components/ui/Banner';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Section } from '@/components/ui/Section';
-import type { RefreshHandler } from '@/hooks/useRefreshControl';
+import type { RefreshHandler } from '@/hooks/ui/useRefreshControl';
 import { EnduranceCard } from './EnduranceCard';
 import { EngineRow } from './EngineRow';
 import { FuelCard } from './FuelCard';

@@ -10,7 +10,7 @@ import type { Schema } from '@/api/types';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import { usePermissions } from '@/hooks/usePermissions';
+import { usePermissions } from '@/hooks/account/usePermissions';
 
 type SetupCardProps = { vessel: Schema<'Dashboard'> };
 

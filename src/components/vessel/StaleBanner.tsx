@@ -2,9 +2,9 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
-import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { useFormatter } from '@/hooks/useFormatter';
-import { MS_PER_SECOND } from '@/utils/time';
+import { useCurrentTime } from '@/hooks/ui/useCurrentTime';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { MS_PER_SECOND } from '@/utils/time/instants';
 
 type StaleBannerProps = { lastSeen: string };
 

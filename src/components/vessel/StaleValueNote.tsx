@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from '@/components/ui/Text';
-import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { useFormatter } from '@/hooks/useFormatter';
 import type { Schema } from '@/api/types';
-import { MS_PER_MINUTE } from '@/utils/time';
+import { Text } from '@/components/ui/Text';
+import { useCurrentTime } from '@/hooks/ui/useCurrentTime';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { MS_PER_MINUTE } from '@/utils/time/instants';
 
 type StaleValueNoteProps = {
   vessel: Schema<'Dashboard'>;

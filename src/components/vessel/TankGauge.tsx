@@ -6,8 +6,8 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import type { Schema } from '@/api/types';
 import { QuantityText } from '@/components/ui/QuantityText';
 import { Text } from '@/components/ui/Text';
-import { useAnimatedPercentage } from '@/hooks/useAnimatedPercentage';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useAnimatedPercentage } from '@/hooks/ui/useAnimatedPercentage';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 import { useColors } from '@/theme/ThemeContext';
 import { StaleValueNote } from './StaleValueNote';
 

@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schema } from '@/api/types';
 import { Banner } from '@/components/ui/Banner';
-import { useFormatter } from '@/hooks/useFormatter';
-import { describeBunkerProgress } from '@/utils/bunkerProgress';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { describeBunkerProgress } from '@/utils/bunkering/bunkerProgress';
 import { StaleBanner } from './StaleBanner';
 
 type VesselBannersProps = { vessel: Schema<'Dashboard'> };

@@ -11,10 +11,10 @@ import { Form } from '@/components/forms/Form';
 import { NumberField } from '@/components/forms/NumberField';
 import { TextField } from '@/components/forms/TextField';
 import { DestructiveButton } from '@/components/ui/DestructiveButton';
-import { useApiMutation } from '@/hooks/useApiMutation';
-import { useFieldSchemas } from '@/hooks/useFieldSchemas';
-import { useValidatedForm } from '@/hooks/useValidatedForm';
-import { hasValidCheckDigit, parseImoNumber } from '@/utils/imoNumber';
+import { useFieldSchemas } from '@/hooks/forms/useFieldSchemas';
+import { useValidatedForm } from '@/hooks/forms/useValidatedForm';
+import { useApiMutation } from '@/hooks/query/useApiMutation';
+import { hasValidCheckDigit, parseImoNumber } from '@/utils/fleet/imoNumber';
 import { goBack } from '@/utils/navigation';
 import { showSuccessToast } from '@/utils/toasts';
 

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schema } from '@/api/types';
 import { IconButton } from '@/components/ui/IconButton';
 import { MenuSheet } from '@/components/ui/MenuSheet';
-import { useDisclosure } from '@/hooks/useDisclosure';
+import { useDisclosure } from '@/hooks/ui/useDisclosure';
 
 type VesselMenuButtonProps = { vessel: Schema<'Vessel'> };
 

@@ -5,8 +5,8 @@ import type { Schema } from '@/api/types';
 import { QueryContent } from '@/components/query/QueryContent';
 import { UnavailableState } from '@/components/query/UnavailableState';
 import { Screen } from '@/components/ui/Screen';
-import { useDashboard } from '@/hooks/useDashboard';
-import { usePermissions } from '@/hooks/usePermissions';
+import { usePermissions } from '@/hooks/account/usePermissions';
+import { useDashboard } from '@/hooks/fleet/useDashboard';
 
 type VesselScreenProps = {
   title: string;

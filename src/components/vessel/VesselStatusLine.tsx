@@ -5,10 +5,10 @@ import type { Schema } from '@/api/types';
 import { STATUS_TONES } from '@/components/fleet/StatusBadge';
 import { ColorDot } from '@/components/ui/ColorDot';
 import { Text } from '@/components/ui/Text';
-import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useCurrentTime } from '@/hooks/ui/useCurrentTime';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 import { useIsOffline } from '@/store/connectivityStore';
-import { MS_PER_SECOND } from '@/utils/time';
+import { MS_PER_SECOND } from '@/utils/time/instants';
 
 /** In a narrower window the full wording wraps between the header's two buttons. */
 const MIN_FULL_WORDING_WIDTH = 390;

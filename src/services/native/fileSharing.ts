@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { sanitizeFileName } from '@/utils/fileNames';
+import { sanitizeFileName } from '@/utils/text/fileNames';
 import type { FileSharing } from '../services';
 
 const A4_SIZE_POINTS = { width: 595, height: 842 };

@@ -1,7 +1,7 @@
 import { mean, pairs } from 'd3-array';
 import { PixelRatio, Platform } from 'react-native';
 import type { LatLng } from 'react-native-maps';
-import { wrapLongitude, type Coordinate, type GeoBounds } from '@/utils/geoBounds';
+import { wrapLongitude, type Coordinate, type GeoBounds } from '@/utils/map/geoBounds';
 
 const DIAGONAL_FRACTIONS = [0, 0.25, 0.5, 0.75, 1];
 const DASH_LENGTH = 6;

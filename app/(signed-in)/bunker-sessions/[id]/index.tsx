@@ -6,9 +6,9 @@ import { SessionDetail } from '@/components/bunkering/session/SessionDetail';
 import { SessionMenuButton } from '@/components/bunkering/session/SessionMenuButton';
 import { QueryContent } from '@/components/query/QueryContent';
 import { Screen } from '@/components/ui/Screen';
-import { useBunkerSession } from '@/hooks/useBunkerSession';
-import { usePermissions } from '@/hooks/usePermissions';
-import { describeTanks } from '@/utils/bunkerWarnings';
+import { usePermissions } from '@/hooks/account/usePermissions';
+import { useBunkerSession } from '@/hooks/bunkering/useBunkerSession';
+import { describeTanks } from '@/utils/bunkering/bunkerWarnings';
 
 export default function BunkerSessionRoute(): ReactNode {
   const { t } = useTranslation();

@@ -2,10 +2,10 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isAccessLost } from '@/api/ApiError';
+import { VesselAlertsTab } from '@/components/alerts/VesselAlertsTab';
 import { BunkeringTab } from '@/components/bunkering/BunkeringTab';
 import { ConsumptionTab } from '@/components/consumption/ConsumptionTab';
 import { MaintenanceTab } from '@/components/maintenance/MaintenanceTab';
-import { VesselAlertsTab } from '@/components/alerts/VesselAlertsTab';
 import { VesselMapTab } from '@/components/map/VesselMapTab';
 import { QueryContent } from '@/components/query/QueryContent';
 import { ChipRow } from '@/components/ui/ChipRow';
@@ -13,8 +13,8 @@ import { Screen } from '@/components/ui/Screen';
 import { OverviewTab } from '@/components/vessel/OverviewTab';
 import { VesselMenuButton } from '@/components/vessel/VesselMenuButton';
 import { VesselStatusLine } from '@/components/vessel/VesselStatusLine';
-import { useDashboard } from '@/hooks/useDashboard';
-import { usePermissions } from '@/hooks/usePermissions';
+import { usePermissions } from '@/hooks/account/usePermissions';
+import { useDashboard } from '@/hooks/fleet/useDashboard';
 import { VESSEL_TABS } from '@/utils/navigation';
 
 const TAB_COMPONENTS = {

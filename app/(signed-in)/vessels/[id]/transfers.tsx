@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { TransferList } from '@/components/accounting/TransferList';
 import { QueryContent } from '@/components/query/QueryContent';
 import { Screen } from '@/components/ui/Screen';
-import { useDashboard } from '@/hooks/useDashboard';
-import { useTransfers } from '@/hooks/useTransfers';
+import { useTransfers } from '@/hooks/accounting/useTransfers';
+import { useDashboard } from '@/hooks/fleet/useDashboard';
 
 export default function TransfersRoute(): ReactNode {
   const { t } = useTranslation();

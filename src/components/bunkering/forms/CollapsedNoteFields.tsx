@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import type { BunkerForm } from '@/hooks/useBunkerForm';
+import type { BunkerForm } from '@/hooks/bunkering/useBunkerForm';
 import { NoteFields } from './NoteFields';
 
 type CollapsedNoteFieldsProps = { form: BunkerForm };

@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '@/api/ApiError';
 import { Banner } from '@/components/ui/Banner';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 import { describeError } from '@/i18n/describeError';
-import { MEASURED_DECIMALS } from '@/utils/bunkerQuantities';
+import { MEASURED_DECIMALS } from '@/utils/bunkering/bunkerQuantities';
 
 type ConversionBannerProps = { previewQuery: UseQueryResult<{ declared_m3: number }> };
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform } from 'react-native';
 import { FieldRow } from '@/components/forms/FieldRow';
 import { NumberField } from '@/components/forms/NumberField';
-import type { BunkerForm } from '@/hooks/useBunkerForm';
+import type { BunkerForm } from '@/hooks/bunkering/useBunkerForm';
 
 /** The decimal pad has no minus sign. */
 const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';

@@ -5,8 +5,8 @@ import { Keyboard } from 'react-native';
 import type { Schema } from '@/api/types';
 import { NumberField } from '@/components/forms/NumberField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import type { BunkerForm } from '@/hooks/useBunkerForm';
-import { STOCK_UNITS } from '@/utils/quantityFormat';
+import type { BunkerForm } from '@/hooks/bunkering/useBunkerForm';
+import { STOCK_UNITS } from '@/utils/format/quantityFormat';
 import { ConversionFields } from './ConversionFields';
 
 type DeclarationFieldsProps = { form: BunkerForm; fuelType: Schema<'Vessel'>['fuel_type'] };

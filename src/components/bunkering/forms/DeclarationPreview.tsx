@@ -2,9 +2,9 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { withId } from '@/api/client';
-import type { BunkerForm } from '@/hooks/useBunkerForm';
-import { useDeclaration } from '@/hooks/useDeclaration';
-import { usePreviewQuery } from '@/hooks/usePreviewQuery';
+import type { BunkerForm } from '@/hooks/bunkering/useBunkerForm';
+import { useDeclaration } from '@/hooks/bunkering/useDeclaration';
+import { usePreviewQuery } from '@/hooks/query/usePreviewQuery';
 import { ConversionBanner } from './ConversionBanner';
 import { FitBanner } from './FitBanner';
 

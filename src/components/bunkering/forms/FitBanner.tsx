@@ -4,8 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schema } from '@/api/types';
 import { Banner } from '@/components/ui/Banner';
-import { useFormatter } from '@/hooks/useFormatter';
-import { getSessionDensity, MEASURED_DECIMALS, NEARLY_FULL_PCT } from '@/utils/bunkerQuantities';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import {
+  getSessionDensity,
+  MEASURED_DECIMALS,
+  NEARLY_FULL_PCT,
+} from '@/utils/bunkering/bunkerQuantities';
 
 type FitBannerProps = { preview: Schema<'BunkerPreview'> };
 

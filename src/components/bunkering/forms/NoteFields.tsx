@@ -6,7 +6,7 @@ import { FieldRow } from '@/components/forms/FieldRow';
 import { NumberField } from '@/components/forms/NumberField';
 import { TextField } from '@/components/forms/TextField';
 import { Section } from '@/components/ui/Section';
-import type { BunkerForm } from '@/hooks/useBunkerForm';
+import type { BunkerForm } from '@/hooks/bunkering/useBunkerForm';
 import { ConversionFields } from './ConversionFields';
 
 type NoteFieldsProps = { form: BunkerForm };

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TextField } from '@/components/forms/TextField';
 import { ChipRow } from '@/components/ui/ChipRow';
-import type { BunkerForm } from '@/hooks/useBunkerForm';
-import { useBunkerSessions } from '@/hooks/useBunkerSessions';
+import type { BunkerForm } from '@/hooks/bunkering/useBunkerForm';
+import { useBunkerSessions } from '@/hooks/bunkering/useBunkerSessions';
 
 const MAX_RECENT_PORT_COUNT = 5;
 

@@ -5,8 +5,8 @@ import type { Schema } from '@/api/types';
 import { QueryContent } from '@/components/query/QueryContent';
 import { UnavailableState } from '@/components/query/UnavailableState';
 import { Screen } from '@/components/ui/Screen';
-import { useBunkerSession } from '@/hooks/useBunkerSession';
-import { usePermissions } from '@/hooks/usePermissions';
+import { usePermissions } from '@/hooks/account/usePermissions';
+import { useBunkerSession } from '@/hooks/bunkering/useBunkerSession';
 import { useIsOffline } from '@/store/connectivityStore';
 
 type SessionFormScreenProps = {

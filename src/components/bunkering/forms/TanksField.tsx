@@ -10,7 +10,7 @@ import { Icon } from '@/components/ui/Icon';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import type { BunkerForm } from '@/hooks/useBunkerForm';
+import type { BunkerForm } from '@/hooks/bunkering/useBunkerForm';
 import { playSelectionHaptic } from '@/utils/haptics';
 import { showErrorToast } from '@/utils/toasts';
 

@@ -1,7 +1,7 @@
 import type { Schema } from '@/api/types';
-import type { BunkerInput } from '@/hooks/useBunkerForm';
-import type { FieldSchemas } from '@/hooks/useFieldSchemas';
-import type { StockUnit } from '@/utils/quantityFormat';
+import type { BunkerInput } from '@/hooks/bunkering/useBunkerForm';
+import type { FieldSchemas } from '@/hooks/forms/useFieldSchemas';
+import type { StockUnit } from '@/utils/format/quantityFormat';
 
 /** Chooses the tank when only one has a level, and the user's unit unless the fuel is LNG. */
 export function getVesselDefaults(

@@ -7,9 +7,9 @@ import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { ValueRow } from '@/components/ui/ValueRow';
-import { useFormatter } from '@/hooks/useFormatter';
-import { usePermissions } from '@/hooks/usePermissions';
-import { listNoteEntries } from '@/utils/deliveryNote';
+import { usePermissions } from '@/hooks/account/usePermissions';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { listNoteEntries } from '@/utils/bunkering/deliveryNote';
 
 type DeliveryNoteSectionProps = { session: Schema<'BunkerSession'> };
 

@@ -9,10 +9,10 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useDisclosure } from '@/hooks/useDisclosure';
-import { useFormatter } from '@/hooks/useFormatter';
-import { createLevelFormatter } from '@/utils/bunkerQuantities';
-import { describeDrops } from '@/utils/bunkerWarnings';
+import { useDisclosure } from '@/hooks/ui/useDisclosure';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { createLevelFormatter } from '@/utils/bunkering/bunkerQuantities';
+import { describeDrops } from '@/utils/bunkering/bunkerWarnings';
 
 type DropsBannerProps = { session: Schema<'BunkerSession'> };
 

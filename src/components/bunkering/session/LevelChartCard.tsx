@@ -4,9 +4,9 @@ import type { Schema } from '@/api/types';
 import { TimeSeriesChart } from '@/components/charts/TimeSeriesChart';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { useFormatter } from '@/hooks/useFormatter';
-import { getSessionDensity } from '@/utils/bunkerQuantities';
-import { plotLevelCurve } from '@/utils/levelCurve';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { getSessionDensity } from '@/utils/bunkering/bunkerQuantities';
+import { plotLevelCurve } from '@/utils/charts/levelCurve';
 
 type LevelChartCardProps = { session: Schema<'BunkerSession'> };
 

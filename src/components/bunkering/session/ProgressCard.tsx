@@ -8,9 +8,13 @@ import { FigureGrid } from '@/components/ui/FigureGrid';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { QuantityText } from '@/components/ui/QuantityText';
 import { Text } from '@/components/ui/Text';
-import { useFormatter } from '@/hooks/useFormatter';
-import { formatProgress, getSessionDensity, NEARLY_FULL_PCT } from '@/utils/bunkerQuantities';
-import type { Quantity } from '@/utils/quantityFormat';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import {
+  formatProgress,
+  getSessionDensity,
+  NEARLY_FULL_PCT,
+} from '@/utils/bunkering/bunkerQuantities';
+import type { Quantity } from '@/utils/format/quantityFormat';
 import { LiveBadge } from '../LiveBadge';
 
 const MINUTES_PER_HOUR = 60;

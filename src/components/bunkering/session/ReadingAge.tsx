@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schema } from '@/api/types';
 import { Text } from '@/components/ui/Text';
-import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { useFormatter } from '@/hooks/useFormatter';
-import { MS_PER_SECOND } from '@/utils/time';
+import { useCurrentTime } from '@/hooks/ui/useCurrentTime';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { MS_PER_SECOND } from '@/utils/time/instants';
 
 type ReadingAgeProps = { tank: Schema<'BunkerTank'> };
 

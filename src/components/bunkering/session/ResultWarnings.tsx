@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schema } from '@/api/types';
 import { Banner } from '@/components/ui/Banner';
-import { useFormatter } from '@/hooks/useFormatter';
-import { listResultWarnings } from '@/utils/bunkerWarnings';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { listResultWarnings } from '@/utils/bunkering/bunkerWarnings';
 
 type ResultWarningsProps = { session: Schema<'BunkerSession'> };
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { Schema } from '@/api/types';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { ValueRow } from '@/components/ui/ValueRow';
-import { useFormatter } from '@/hooks/useFormatter';
-import { createLevelFormatter } from '@/utils/bunkerQuantities';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { createLevelFormatter } from '@/utils/bunkering/bunkerQuantities';
 
 type SessionFactsProps = { session: Schema<'BunkerSession'> };
 

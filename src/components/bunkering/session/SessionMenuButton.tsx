@@ -9,8 +9,8 @@ import type { Schema } from '@/api/types';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { MenuSheet } from '@/components/ui/MenuSheet';
-import { useBunkerSessionMutation } from '@/hooks/useBunkerSessionMutation';
-import { useDisclosure } from '@/hooks/useDisclosure';
+import { useBunkerSessionMutation } from '@/hooks/bunkering/useBunkerSessionMutation';
+import { useDisclosure } from '@/hooks/ui/useDisclosure';
 
 type SessionMenuButtonProps = { session: Schema<'BunkerSession'> };
 

@@ -5,8 +5,12 @@ import type { Schema } from '@/api/types';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { QuantityText } from '@/components/ui/QuantityText';
 import { Text } from '@/components/ui/Text';
-import { useFormatter } from '@/hooks/useFormatter';
-import { addPlusSign, createLevelFormatter, NEARLY_FULL_PCT } from '@/utils/bunkerQuantities';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import {
+  addPlusSign,
+  createLevelFormatter,
+  NEARLY_FULL_PCT,
+} from '@/utils/bunkering/bunkerQuantities';
 import { ReadingAge } from './ReadingAge';
 
 type TankRowProps = { session: Schema<'BunkerSession'>; tank: Schema<'BunkerTank'> };

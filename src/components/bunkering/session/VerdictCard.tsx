@@ -6,9 +6,9 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
-import { useFormatter } from '@/hooks/useFormatter';
-import { formatResult } from '@/utils/bunkerQuantities';
-import { describeResult, getVerdict } from '@/utils/bunkerVerdict';
+import { useFormatter } from '@/hooks/ui/useFormatter';
+import { formatResult } from '@/utils/bunkering/bunkerQuantities';
+import { describeResult, getVerdict } from '@/utils/bunkering/bunkerVerdict';
 import { VERDICT_STYLES } from '../verdictStyles';
 import { ResultRow } from './ResultRow';
 

@@ -3,7 +3,7 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/hooks/ui/useFormatter';
 import { useServices } from '@/services/services';
 import { showErrorToast } from '@/utils/toasts';
 import type { StatementContext } from './statementContext';

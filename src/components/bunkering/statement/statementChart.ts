@@ -1,9 +1,9 @@
 import { scaleLinear } from 'd3-scale';
 import { createValueAxis } from '@/components/charts/chartLayout';
-import { html, type Html } from '@/utils/html';
-import { plotLevelCurve } from '@/utils/levelCurve';
-import { buildSeriesPaths } from '@/utils/seriesPaths';
-import { createTimeTicks } from '@/utils/timeTicks';
+import { plotLevelCurve } from '@/utils/charts/levelCurve';
+import { buildSeriesPaths } from '@/utils/charts/seriesPaths';
+import { createTimeTicks } from '@/utils/charts/timeTicks';
+import { html, type Html } from '@/utils/text/html';
 import type { StatementContext } from './statementContext';
 
 const WIDTH = 700;

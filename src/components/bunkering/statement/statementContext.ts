@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 import type { Schema } from '@/api/types';
-import type { QuantityFormatter } from '@/utils/quantityFormat';
-import { MS_PER_MINUTE, toEpochMs, type Instant } from '@/utils/time';
-import type { TimeFormatter } from '@/utils/timeFormat';
-import { formatUtcOffset } from '@/utils/timeZones';
+import type { QuantityFormatter } from '@/utils/format/quantityFormat';
+import { MS_PER_MINUTE, toEpochMs, type Instant } from '@/utils/time/instants';
+import type { TimeFormatter } from '@/utils/time/timeFormat';
+import { formatUtcOffset } from '@/utils/time/timeZones';
 
 const FULL_DATE_OPTIONS = { day: 'numeric', month: 'short', year: 'numeric' } as const;
 

@@ -1,11 +1,11 @@
 import { BRAND_MARK_PATHS } from '@/theme/brandMark';
-import { countEnteredDecimals } from '@/utils/bunkerQuantities';
-import { describeResult, getVerdict } from '@/utils/bunkerVerdict';
-import { describeDrops, listResultWarnings } from '@/utils/bunkerWarnings';
-import { listNoteEntries, type NoteEntry } from '@/utils/deliveryNote';
-import { html, type Html } from '@/utils/html';
-import { MISSING_VALUE } from '@/utils/quantityFormat';
-import type { Instant } from '@/utils/time';
+import { countEnteredDecimals } from '@/utils/bunkering/bunkerQuantities';
+import { describeResult, getVerdict } from '@/utils/bunkering/bunkerVerdict';
+import { describeDrops, listResultWarnings } from '@/utils/bunkering/bunkerWarnings';
+import { listNoteEntries, type NoteEntry } from '@/utils/bunkering/deliveryNote';
+import { MISSING_VALUE } from '@/utils/format/quantityFormat';
+import { html, type Html } from '@/utils/text/html';
+import type { Instant } from '@/utils/time/instants';
 import { VERDICT_STYLES } from '../verdictStyles';
 import { renderLevelChart } from './statementChart';
 import { formatFullInstant, type StatementContext } from './statementContext';

@@ -1,5 +1,5 @@
 import { THEME_COLORS, type Tone } from '@/theme/tokens';
-import { html, type Html } from '@/utils/html';
+import { html, type Html } from '@/utils/text/html';
 import type { StatementLayout } from './statementLayout';
 
 const COLORS = THEME_COLORS.light;

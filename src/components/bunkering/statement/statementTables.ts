@@ -3,9 +3,9 @@ import {
   convertResult,
   countEnteredDecimals,
   MEASURED_DECIMALS,
-} from '@/utils/bunkerQuantities';
-import { html, type Html } from '@/utils/html';
-import type { Quantity, StockUnit } from '@/utils/quantityFormat';
+} from '@/utils/bunkering/bunkerQuantities';
+import type { Quantity, StockUnit } from '@/utils/format/quantityFormat';
+import { html, type Html } from '@/utils/text/html';
 import type { StatementContext } from './statementContext';
 
 /** States both units whatever the unit setting: gauges measure volume and invoices state tonnes. */

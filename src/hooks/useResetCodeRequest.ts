@@ -1,8 +1,0 @@
-import { useApiMutation, type ApiMutation } from './useApiMutation';
-
-/** Takes the email address that the password reset code is sent to. */
-export function useResetCodeRequest(): ApiMutation<string> {
-  return useApiMutation((api, email: string) =>
-    api.POST('/auth/forgot-password', { body: { email } }),
-  );
-}
