@@ -1,7 +1,6 @@
-import type { NotNull } from 'kysely';
 import { getDisplayName } from '../auth/sessions.js';
 import type { Database } from '../db/database.js';
-import { toEpochMs } from '../db/expressions.js';
+import { findLatestSample } from '../equipment/samples.js';
 import { createFieldError, ProblemError } from '../http/problems.js';
 import { MAX_READING_GAP_MS } from '../readings/flow.js';
 import type { Sample } from '../readings/types.js';
@@ -88,17 +87,9 @@ async function measureTank(db: Database, tankId: string, period: Period): Promis
 }
 
 /** Returns the last level up to `time`, unless it is over MAX_READING_GAP_MS older. */
-function findLevelAt(db: Database, tankId: string, time: Date): Promise<Sample | undefined> {
-  return db
-    .selectFrom('readings')
-    .select(['value', toEpochMs('ts').as('timestampMs')])
-    .where('sensor_id', '=', db.selectFrom('sensors').select('id').where('ref_id', '=', tankId))
-    .where('ts', '<=', time)
-    .where('ts', '>=', new Date(time.getTime() - MAX_READING_GAP_MS))
-    .orderBy('ts', 'desc')
-    .limit(1)
-    .$narrowType<{ value: NotNull }>()
-    .executeTakeFirst();
+async function findLevelAt(db: Database, tankId: string, time: Date): Promise<Sample | undefined> {
+  const level = await findLatestSample(db, 'tank_level', tankId, time);
+  return level && time.getTime() - level.timestampMs <= MAX_READING_GAP_MS ? level : undefined;
 }
 
 async function assertNoOverlap(db: Database, tankId: string, period: Period): Promise<void> {

@@ -1,17 +1,10 @@
 import { z } from 'zod';
 import { idSchema, nameSchema, singleLineTextSchema } from '../http/schemas.js';
-import { parseTimestampMs } from '../ingest/timestamps.js';
+import { timestampInputSchema } from '../ingest/timestamps.js';
 
 const quantitySchema = z.number().min(0.001).max(1_000_000);
 
 const noteTextSchema = singleLineTextSchema.max(100).transform((text) => text || null);
-
-const timestampSchema = z
-  .string()
-  .transform(parseTimestampMs)
-  .pipe(z.number('Expected ISO 8601 with Z or an offset'))
-  .transform((timestampMs) => new Date(timestampMs))
-  .describe('ISO 8601 with Z or an offset');
 
 const tankIdsSchema = z.array(idSchema).max(100);
 
@@ -46,8 +39,8 @@ export type NewBunkerSession = z.output<typeof newBunkerSessionSchema>;
 export const pastBunkerSessionSchema = z
   .object({
     ...newBunkerSessionSchema.shape,
-    started_at: timestampSchema,
-    ended_at: timestampSchema,
+    started_at: timestampInputSchema,
+    ended_at: timestampInputSchema,
   })
   .meta({ id: 'PastBunkerSession' });
 export type PastBunkerSession = z.output<typeof pastBunkerSessionSchema>;

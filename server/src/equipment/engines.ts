@@ -8,7 +8,7 @@ import type { NewEngine } from './schemas.js';
 
 const ENGINE_SENSOR_KINDS: SensorKind[] = ['engine_flow', 'engine_hours', 'engine_temp'];
 
-export type EngineRow = Selectable<Engines>;
+type EngineRow = Selectable<Engines>;
 
 /** Omits removed engines. */
 export function listEngines(db: Database, vesselIds: string[]): Promise<EngineRow[]> {

@@ -1,11 +1,9 @@
 import { pairs, sum } from 'd3-array';
 import type { Sample } from '../readings/types.js';
 import { roundQuantity } from '../utils/quantities.js';
-import { MS_PER_DAY, MS_PER_HOUR } from '../utils/time.js';
+import { HOURS_PER_DAY, MS_PER_DAY, MS_PER_HOUR } from '../utils/time.js';
 
 export const USAGE_WINDOW_MS = 14 * MS_PER_DAY;
-
-const HOURS_PER_DAY = 24;
 
 /** A counter of whole hours can step by this much between any two readings. */
 const COUNTER_RESOLUTION_H = 1;

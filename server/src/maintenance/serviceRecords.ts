@@ -1,9 +1,9 @@
-import type { NotNull } from 'kysely';
 import { rearmServiceDue } from '../alerts/ruleState.js';
 import { getDisplayName, type MemberSession } from '../auth/sessions.js';
 import type { Database } from '../db/database.js';
-import { toAnyOperand, toEpochMs } from '../db/expressions.js';
+import { toAnyOperand } from '../db/expressions.js';
 import { updateEngine } from '../equipment/engines.js';
+import { findLatestSample } from '../equipment/samples.js';
 import { createFieldError, createNotFoundError } from '../http/problems.js';
 import { MAX_CLOCK_LEAD_MS } from '../ingest/timestamps.js';
 import type { Sample } from '../readings/types.js';
@@ -34,7 +34,12 @@ export function recordService(
   return db.transaction().execute(async (transaction) => {
     const vessel = await lockVesselOfEngine(transaction, company.id, engineId);
     const performedAt = resolveServiceTime(input, now);
-    const counter = await findLatestHourSample(transaction, engineId, input.performed_at ?? null);
+    const counter = await findLatestSample(
+      transaction,
+      'engine_hours',
+      engineId,
+      input.performed_at ?? null,
+    );
 
     const record = await transaction
       .insertInto('service_records')
@@ -72,26 +77,6 @@ async function lockVesselOfEngine(
     .where('removed_at', 'is', null)
     .executeTakeFirstOrThrow(() => createNotFoundError('engine', engineId));
   return lockVessel(transaction, companyId, engine.vessel_id);
-}
-
-function findLatestHourSample(
-  db: Database,
-  engineId: string,
-  notAfter: Date | null,
-): Promise<Sample | undefined> {
-  const sensorId = db
-    .selectFrom('sensors')
-    .select('id')
-    .where('ref_id', '=', engineId)
-    .where('kind', '=', 'engine_hours');
-  const query = db
-    .selectFrom('readings')
-    .select(['value', toEpochMs('ts').as('timestampMs')])
-    .where('sensor_id', '=', sensorId)
-    .orderBy('ts', 'desc')
-    .limit(1)
-    .$narrowType<{ value: NotNull }>();
-  return (notAfter ? query.where('ts', '<=', notAfter) : query).executeTakeFirst();
 }
 
 function resolveServiceTime(input: NewServiceRecord, now: Date): Date {

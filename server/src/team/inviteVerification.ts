@@ -20,7 +20,7 @@ export async function verifyInviteCode(
   const invite = await runWithSignInLimit(context, UNKNOWN_EMAIL, () =>
     getInviteByCode(context.db, code),
   );
-  requireUsableInvite(invite, context.now);
+  assertUsableInvite(invite, context.now);
   return invite;
 }
 
@@ -31,7 +31,7 @@ export async function consumeInviteCode(
   now: Date,
 ): Promise<void> {
   const invite = await getInviteByCode(transaction, code);
-  requireUsableInvite(invite, now);
+  assertUsableInvite(invite, now);
   await transaction
     .updateTable('invites')
     .set({ status: 'accepted' })
@@ -56,7 +56,7 @@ function getInviteByCode(db: Database, code: string): Promise<InviteDetails> {
     );
 }
 
-function requireUsableInvite(invite: InviteDetails, now: Date): void {
+function assertUsableInvite(invite: InviteDetails, now: Date): void {
   if (invite.status !== 'pending') {
     throw createCodeError(`invite_${invite.status}`, `The invite has status ${invite.status}`);
   }

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { createColleague, createOwner } from '../support/accounts.js';
 import { dumpDatabase } from '../support/emails.js';
+import { waitForBlockedQueries } from '../support/faults.js';
 import { buildLevel, postRecord } from '../support/gateway.js';
-import { waitForBlockedQueries } from '../support/locks.js';
 import { db, runQueuedJobs } from '../support/server.js';
 import { createInvite, createUserWithoutCompany, deleteAccount, signIn } from '../support/team.js';
 import { createVessel } from '../support/vessels.js';
