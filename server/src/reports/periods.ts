@@ -7,13 +7,7 @@ import {
   type CalendarUnit,
 } from '../consumption/calendar.js';
 import type { TimeRange } from '../readings/timeRanges.js';
-import {
-  MIN_REPORT_DATE,
-  type Navigation,
-  type PeriodDates,
-  type ReportPeriod,
-  type ReportQuery,
-} from './schemas.js';
+import type { PeriodDates, ReportPeriod, ReportQuery } from './schemas.js';
 
 const PERIOD_TYPES: Record<ReportPeriod, { unit: CalendarUnit; trendLength: number }> = {
   daily: { unit: 'day', trendLength: 14 },
@@ -65,15 +59,5 @@ export function describePeriod(period: CalendarPeriod, now: Date): PeriodDates {
     start: period.startDate,
     end: addToDate(nextStartDate, -1, 'day'),
     is_in_progress: isInProgress(period, now),
-  };
-}
-
-export function describeNavigation(period: CalendarPeriod, now: Date): Navigation {
-  const previous = shiftPeriod(period, -1);
-  const next = shiftPeriod(period, 1);
-  return {
-    time_zone: period.timeZone,
-    previous_date: previous.startDate >= MIN_REPORT_DATE ? previous.startDate : null,
-    next_date: next.startMs <= now.getTime() ? next.startDate : null,
   };
 }

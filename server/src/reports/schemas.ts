@@ -63,15 +63,9 @@ const comparisonSchema = z
   .meta({ id: 'PeriodComparison' });
 export type Comparison = z.output<typeof comparisonSchema>;
 
-const navigationSchema = z.object({
-  time_zone: z.string(),
-  previous_date: z.iso.date().nullable().describe('First day of the previous period'),
-  next_date: z.iso.date().nullable().describe('First day of the next period; null until it starts'),
-});
-export type Navigation = z.output<typeof navigationSchema>;
-
-export const vesselReportSchema = navigationSchema
-  .extend({
+export const vesselReportSchema = z
+  .object({
+    time_zone: z.string(),
     vessel_name: z.string(),
     summary: reportSummarySchema,
     comparison: comparisonSchema,
@@ -86,8 +80,9 @@ const fleetReportItemSchema = z
   .object({ vessel_id: idSchema, name: z.string(), summary: reportSummarySchema })
   .meta({ id: 'FleetReportItem' });
 
-export const fleetReportSchema = navigationSchema
-  .extend({
+export const fleetReportSchema = z
+  .object({
+    time_zone: z.string(),
     totals: periodSummarySchema,
     comparison: comparisonSchema,
     items: z.array(fleetReportItemSchema).describe('In name order'),

@@ -8,13 +8,7 @@ import type { Database } from '../db/database.js';
 import type { TimeRange } from '../readings/timeRanges.js';
 import { getVessel, listVessels } from '../vessels/queries.js';
 import { compareRanges, selectComparedRanges } from './comparison.js';
-import {
-  describeNavigation,
-  describePeriod,
-  listTrendPeriods,
-  resolvePeriod,
-  type CalendarPeriod,
-} from './periods.js';
+import { describePeriod, listTrendPeriods, resolvePeriod, type CalendarPeriod } from './periods.js';
 import type { FleetReport, ReportQuery, ReportSummary, VesselReport } from './schemas.js';
 
 export async function getVesselReport(
@@ -38,7 +32,7 @@ export async function getVesselReport(
     ...getFigures(calendarPeriod),
   });
   return {
-    ...describeNavigation(period, now),
+    time_zone: company.time_zone,
     vessel_name: vessel.name,
     summary: buildSummary(period),
     comparison: compareRanges(compared, getFigures),
@@ -79,7 +73,7 @@ export async function getFleetReport(
     calculateFigures(vessels.map((vessel) => getTotals(vessel, range)));
   const dates = describePeriod(period, now);
   return {
-    ...describeNavigation(period, now),
+    time_zone: company.time_zone,
     totals: { ...dates, ...getFleetFigures(period) },
     comparison: compareRanges(compared, getFleetFigures),
     items: vessels.map((vessel) => ({

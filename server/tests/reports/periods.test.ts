@@ -74,20 +74,3 @@ describe('trend', () => {
     expect([trend.length, trend[0].start, trend.at(-1).start]).toEqual([length, first, last]);
   });
 });
-
-describe('navigation', () => {
-  it('gives the first day of the previous and next period', async () => {
-    expect(await getReport(await createVessel(), 'monthly', '2025-01-31')).toMatchObject({
-      previous_date: '2024-12-01',
-      next_date: '2025-02-01',
-    });
-  });
-
-  it('has no next period after the one in progress', async () => {
-    expect((await getReport(await createVessel(), 'weekly')).next_date).toBeNull();
-  });
-
-  it('has no previous period before the earliest date', async () => {
-    expect((await getReport(await createVessel(), 'daily', '2001-01-01')).previous_date).toBeNull();
-  });
-});
