@@ -72,7 +72,7 @@ export const sendAlertEmailJob: QueuedJob<{ alertId: string; userId: string }> =
   },
 };
 
-/** Returns null when the alert was deleted with its vessel. */
+/** Returns null when the alert was deleted. */
 async function loadNotification(db: Database, alertId: string): Promise<Notification | null> {
   const alert = await db
     .selectFrom('alerts')

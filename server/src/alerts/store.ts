@@ -45,3 +45,16 @@ export async function reviseAlert(
     .executeTakeFirstOrThrow();
   return numUpdatedRows > 0;
 }
+
+/** Notifications that are still queued for the alert are not sent. */
+export async function deleteAlert(
+  transaction: Database,
+  kind: AlertContent['kind'],
+  refId: string,
+): Promise<void> {
+  await transaction
+    .deleteFrom('alerts')
+    .where('ref_id', '=', refId)
+    .where('kind', '=', kind)
+    .execute();
+}

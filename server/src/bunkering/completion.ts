@@ -39,27 +39,6 @@ export async function endBunkerSession(
   return getBunkerSession(db, company.id, sessionId, now);
 }
 
-/** Cancels an active session, or a past bunkering that was entered with wrong times or tanks. */
-export async function cancelBunkerSession(
-  { db, now, session: { user, company } }: OperatorContext,
-  sessionId: string,
-): Promise<BunkerSession> {
-  const cancellation = {
-    status: 'cancelled' as const,
-    ended_by: user.id,
-    ended_by_name: getDisplayName(user),
-  };
-  await db.transaction().execute(async (transaction) => {
-    const session = await lockSession(transaction, company.id, sessionId);
-    if (session.recorded_at && session.status === 'completed') {
-      await updateSessionRow(transaction, sessionId, cancellation);
-    } else {
-      await closeSession(transaction, session, { ...cancellation, ended_at: now });
-    }
-  });
-  return getBunkerSession(db, company.id, sessionId, now);
-}
-
 /**
  * Stores the current levels as the end levels, which frees the tanks for another session. Throws
  * 409 unless `session` is active. Requires the vessel's lock.

@@ -4,7 +4,7 @@ import type { DB } from '../db/tables.js';
 import type { Job, ScheduledJob } from '../jobs/job.js';
 import { MS_PER_DAY } from '../utils/time.js';
 import { lockVesselIfExists } from '../vessels/queries.js';
-import { closeSession } from './completion.js';
+import { saveCancellation } from './cancellation.js';
 import type { BunkerSessionRow } from './queries.js';
 
 const IDLE_TIMEOUT_MS = MS_PER_DAY;
@@ -21,7 +21,7 @@ export const cancelIdleBunkerSessionsJob: ScheduledJob = {
           .where('id', '=', candidate.id)
           .executeTakeFirst();
         if (!session) return;
-        await closeSession(transaction, session, { status: 'cancelled', ended_at: now });
+        await saveCancellation(transaction, session, { ended_at: now });
       });
     }
   },

@@ -54,6 +54,16 @@ it('raises the mismatch alert at the end time', async () => {
   ]);
 });
 
+it('deletes only its own mismatch alert when it is cancelled', async () => {
+  const vessel = await createVesselWithHistory();
+  const { body: wrongSession } = await requestPastSession(vessel, '08:00', '08:30');
+  const { body: otherSession } = await requestPastSession(vessel, '08:30', '09:00');
+
+  await vessel.client.post(`/bunker-sessions/${wrongSession.id}/cancel`).expect(200);
+
+  expect(await listAlerts(vessel, 'bunker_mismatch')).toMatchObject([{ ref_id: otherSession.id }]);
+});
+
 it('is revised by a late reading', async () => {
   const vessel = await createVesselWithHistory();
   const { body: session } = await requestPastSession(vessel, '08:00', '08:40');
