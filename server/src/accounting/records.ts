@@ -27,15 +27,18 @@ const DELIVERY_START_SQL = `greatest(
   least(started_at, start_level_ts), started_at - interval '${MAX_READING_GAP_MS} ms'
 )`;
 
+/** A leading gateway clock times the end level after the session's end. */
+const DELIVERY_END_SQL = `coalesce(greatest(ended_at, end_level_ts), 'infinity')`;
+
 const selectDeliveries = prepareStatement<Delivery>(
   'select_deliveries',
   `SELECT session_id AS "sessionId", started_at AS "sessionStartedAt", port, tank_id AS "tankId",
     start_level_m3 AS "startLevelM3", end_level_m3 AS "endLevelM3",
     round(date_part('epoch', ${DELIVERY_START_SQL}) * 1000) AS "startMs",
-    round(date_part('epoch', coalesce(ended_at, 'infinity')) * 1000) AS "endMs"
+    round(date_part('epoch', ${DELIVERY_END_SQL}) * 1000) AS "endMs"
   FROM bunker_sessions JOIN bunker_session_tanks ON session_id = id
   WHERE vessel_id = $1 AND status != 'cancelled'
-    AND coalesce(ended_at, 'infinity') > $2 AND started_at < $3
+    AND ${DELIVERY_END_SQL} > $2 AND started_at < $3
   ORDER BY started_at`,
 );
 

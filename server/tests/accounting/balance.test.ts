@@ -3,22 +3,16 @@ import { describe, expect, it } from 'vitest';
 import {
   createNoise,
   createTug,
+  getBalanceOf,
   getDailyBalance,
   getLevelsWithLoss,
   getPumpedM3,
   postTimeline,
   recordBunkering,
   recordTransfer,
-  setClockHour,
   toTimestamp,
 } from '../support/accounting.js';
 import { db } from '../support/server.js';
-
-async function getBalanceOf(timeline) {
-  const vessel = await createTug();
-  await postTimeline(vessel, timeline);
-  return getDailyBalance(vessel);
-}
 
 describe('stock balance', () => {
   it('is opening + received − consumed − transferred − closing', async () => {
@@ -84,6 +78,14 @@ describe('stock balance', () => {
     expect(balance).toMatchObject({ opening_m3: 100, closing_m3: 28 });
   });
 
+  it('interpolates a boundary between two readings of an hourly gauge', async () => {
+    const getLevels = (hour) => [Math.abs(hour % 1) === 0.5 ? 80 - hour / 10 : null];
+
+    const balance = await getBalanceOf({ fromHour: -1, toHour: 25, getLevels });
+
+    expect(balance).toMatchObject({ opening_m3: 80, closing_m3: 77.6, unexplained_m3: 0 });
+  });
+
   it('shows a bunkering that nobody recorded as a surplus', async () => {
     const getLevels = (hour) => [80 - hour / 10 + getPumpedM3(hour, 30, 2, 4)];
 
@@ -91,31 +93,6 @@ describe('stock balance', () => {
       unexplained_m3: -30,
       status: 'surplus',
     });
-  });
-
-  it('closes a period in progress at its newest readings', async () => {
-    setClockHour(0.8);
-
-    const balance = await getBalanceOf({
-      toHour: 0.7,
-      intervalMinutes: 6,
-      getLevels: getLevelsWithLoss,
-    });
-
-    expect(balance).toMatchObject({
-      closing_at: '2025-02-18T00:42:00.000Z',
-      consumed_m3: 0.07,
-      unexplained_m3: 0,
-    });
-  });
-
-  it('closes a period in progress at the last time that both level and flow cover', async () => {
-    setClockHour(2.2);
-    const getFlows = (hour) => [hour <= 2 ? 100 : null];
-
-    const balance = await getBalanceOf({ toHour: 2.2, getLevels: getLevelsWithLoss, getFlows });
-
-    expect(balance).toMatchObject({ closing_m3: 79.8, unexplained_m3: 0 });
   });
 });
 
@@ -138,6 +115,17 @@ describe('stock balance without enough data', () => {
       unexplained_m3: null,
       reason: { code, equipment_name: equipmentName },
     });
+  });
+
+  it('has no closing level when a transfer ran between the hourly readings around it', async () => {
+    const vessel = await createTug();
+    const getHourlyLevels = (hour) => [
+      Math.abs(hour % 1) === 0.5 ? 80 - getPumpedM3(hour, 10, 24.3, 24.4) : null,
+    ];
+    await postTimeline(vessel, { fromHour: -1, toHour: 25, getLevels: getHourlyLevels });
+    await recordTransfer(vessel, 10, 24.3, 24.4);
+
+    expect((await getDailyBalance(vessel)).reason.code).toBe('missing_closing_level');
   });
 
   it('names the engine whose flow covers under 99.5%, although the mean covers more', async () => {

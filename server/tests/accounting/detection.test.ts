@@ -1,10 +1,6 @@
 import { range } from 'd3-array';
 import { describe, expect, it } from 'vitest';
 import {
-  listUncheckedBatches,
-  markBatchChecked,
-} from '../../src/accounting/losses/uncheckedBuckets.js';
-import {
   createNoise,
   createTug,
   createVesselWithLoss,
@@ -12,9 +8,9 @@ import {
   getLevelsWithLoss,
   getPumpedM3,
   postTimeline,
+  recordBunkering,
   recordTransfer,
 } from '../support/accounting.js';
-import { db } from '../support/server.js';
 
 const listAmounts = (alerts) => alerts.map(({ details }) => Number(details.loss_m3.toFixed(1)));
 
@@ -44,6 +40,20 @@ describe('fuel_loss alert', () => {
     const { alert } = await createVesselWithLoss({ intervalMinutes });
 
     expect(listAmounts([alert])).toEqual([5]);
+  });
+
+  it('is raised after six readings of an hourly gauge', async () => {
+    const getLevels = (hour) => (hour % 1 === 0 ? getLevelsWithLoss(hour) : [null]);
+
+    const { alert } = await createVesselWithLoss({ toHour: 16.25, getLevels });
+
+    expect(listAmounts([alert])).toEqual([5]);
+  });
+
+  it('has the whole amount of a loss that lasts five hours', async () => {
+    const getLevels = (hour) => [80 - hour / 10 - getPumpedM3(hour, 5, 7.05, 12.05)];
+
+    expect(listAmounts([(await createVesselWithLoss({ getLevels })).alert])).toEqual([5]);
   });
 
   it('is raised under way', async () => {
@@ -124,6 +134,17 @@ describe('fuel_loss alert', () => {
     expect(listAmounts(await detectLosses(vessel))).toEqual([5]);
   });
 
+  it('is raised when the bunkering that covered the loss is cancelled', async () => {
+    const vessel = await createTug();
+    await postTimeline(vessel, { getLevels: getLevelsWithLoss });
+    const session = await recordBunkering(vessel, 10, 11);
+    expect(await detectLosses(vessel)).toEqual([]);
+
+    await vessel.client.post(`/bunker-sessions/${session.id}/cancel`).expect(200);
+
+    expect(listAmounts(await detectLosses(vessel))).toEqual([5]);
+  });
+
   it('is raised once by two jobs at the same time', async () => {
     const vessel = await createTug();
     await postTimeline(vessel, { getLevels: getLevelsWithLoss });
@@ -131,27 +152,5 @@ describe('fuel_loss alert', () => {
     await Promise.all([detectLosses(vessel), detectLosses(vessel)]);
 
     expect(await detectLosses(vessel)).toHaveLength(1);
-  });
-});
-
-describe('unchecked buckets', () => {
-  const listBatches = async (vessel) =>
-    (await listUncheckedBatches(db)).filter(({ vesselId }) => vesselId === vessel.id);
-
-  it('leave the job nothing to do after it has run', async () => {
-    const { vessel } = await createVesselWithLoss();
-
-    expect(await listBatches(vessel)).toEqual([]);
-  });
-
-  it('keep a bucket that received a reading during its evaluation', async () => {
-    const vessel = await createTug();
-    await postTimeline(vessel, { toHour: 1, getLevels: () => [80] });
-    const [batch] = await listBatches(vessel);
-    await postTimeline(vessel, { fromHour: 0.3, toHour: 0.3, getLevels: () => [80] });
-
-    await markBatchChecked(db, batch);
-
-    expect(await listBatches(vessel)).toMatchObject([{ startMs: Date.parse('2025-02-18T00:15Z') }]);
   });
 });

@@ -91,6 +91,14 @@ describe('no fuel_loss alert is raised for', () => {
     ).toEqual([]);
   });
 
+  it("the backfilled hours before a second engine's first flow reading", async () => {
+    const getFlows = (hour) => [10, hour < 20 ? null : 90];
+
+    expect(
+      await detectInTimeline({ getLevels: getSteadyLevels, getFlows }, { engines: [{}, {}] }),
+    ).toEqual([]);
+  });
+
   it("a gap in one tank's levels while it is being filled from the other", async () => {
     const getLevels = (hour) => {
       const [first, second] = getLevelsWithInternalTransfer(hour);

@@ -91,6 +91,12 @@ export async function getDailyBalance(vessel, dayIndex = 0) {
   return (await getReport(vessel, 'daily', date)).stock_balance;
 }
 
+export async function getBalanceOf(timeline) {
+  const vessel = await createTug();
+  await postTimeline(vessel, timeline);
+  return getDailyBalance(vessel);
+}
+
 /** Runs the detection job and returns the vessel's fuel_loss alerts, newest first. */
 export async function detectLosses(vessel) {
   await runScheduledJob(detectFuelLossesJob);

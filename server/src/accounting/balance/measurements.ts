@@ -16,6 +16,7 @@ import type { Sample } from '../../readings/types.js';
 import { LITRES_PER_M3 } from '../../utils/quantities.js';
 import type { TankHistory } from '../equipmentHistory.js';
 import { containsTime } from '../ranges.js';
+import type { FuelRecords } from '../records.js';
 import { MIN_UNDER_WAY_MS } from '../tolerance.js';
 import { estimateLevel, type LevelEstimate } from './levelEstimate.js';
 
@@ -36,13 +37,15 @@ export async function loadMeasurements(
   period: VesselRange,
   otherRanges: TimeRange[],
   tanks: TankHistory[],
+  { deliveries, transfers }: FuelRecords,
 ): Promise<Measurements> {
   const ranges = [period, ...otherRanges];
   const tankChangeTimesMs = tanks.flatMap(listEnds).filter((time) => containsTime(period, time));
 
+  const levelTimesMs = [...ranges.flatMap(listEnds), ...tankChangeTimesMs];
   await refreshRollups(db, [period.vesselId], encloseRanges(ranges));
   const [getLevel, getFlows, isUnderWay] = await Promise.all([
-    loadLevels(db, tanks, [...ranges.flatMap(listEnds), ...tankChangeTimesMs]),
+    loadLevels(db, tanks, levelTimesMs, [...deliveries, ...transfers]),
     loadFlows(db, period.vesselId, ranges),
     isUnderWayAtEitherEnd(db, period),
   ]);
@@ -80,6 +83,7 @@ async function loadLevels(
   db: Database,
   tanks: TankHistory[],
   timesMs: number[],
+  movements: TimeRange[],
 ): Promise<Measurements['getLevel']> {
   const rows = await selectNearbyLevels(db, [
     tanks.map((tank) => tank.id),
@@ -87,7 +91,7 @@ async function loadLevels(
     [...new Set(timesMs)],
   ]);
   const levels = index(
-    rows.map((row) => ({ ...row, estimate: estimateLevel(row.samples, row.timeMs) })),
+    rows.map((row) => ({ ...row, estimate: estimateLevel(row.samples, row.timeMs, movements) })),
     (row) => row.tankId,
     (row) => row.timeMs,
   );

@@ -7,7 +7,13 @@ import type { Delivery, FuelRecords, TimedTransfer } from '../records.js';
 import { sumConsumedM3, type Measurements } from './measurements.js';
 
 /** Everything from which the balance of `period` follows. */
-export type BalanceInput = EquipmentHistory & FuelRecords & Measurements & { period: TimeRange };
+export type BalanceInput = EquipmentHistory &
+  FuelRecords &
+  Measurements & {
+    period: TimeRange;
+    /** The part of `period` for which flow is expected. */
+    reportedRange: TimeRange;
+  };
 
 /** Returns the disjoint parts of `period` during which at least one bunker session ran. */
 export function listBunkeringRanges(deliveries: Delivery[], period: TimeRange): TimeRange[] {
@@ -15,7 +21,7 @@ export function listBunkeringRanges(deliveries: Delivery[], period: TimeRange): 
 }
 
 /** A level is interpolated between readings, so a transfer also affects the levels just outside it. */
-export function padTransfer(range: TimeRange): TimeRange {
+function padTransfer(range: TimeRange): TimeRange {
   return padRange(range, MAX_READING_GAP_MS);
 }
 

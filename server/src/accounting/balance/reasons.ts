@@ -10,15 +10,16 @@ const MIN_COVERAGE_PCT = 99.5;
 
 type EngineCoverage = { engine: EngineHistory; coveragePct: number };
 
-/** Each engine is judged on its time in service. Returns undefined when none was in service. */
+/**
+ * Flow is expected for the whole period, because an engine may have run before its first reading or
+ * after its removal. Returns undefined when no engine was in service.
+ */
 export function findLowestCoverage(input: BalanceInput): EngineCoverage | undefined {
   const flows = input.getFlows(input.period);
-  const coverages = input.engines.flatMap((engine) => {
-    const serviceRange = intersectRanges(engine, input.period);
-    if (!serviceRange) return [];
-
+  const engines = input.engines.filter((engine) => intersectRanges(engine, input.reportedRange));
+  const coverages = engines.map((engine) => {
     const measuredMs = sum(flows, (flow) => (flow.engine_id === engine.id ? flow.measured_ms : 0));
-    const coveragePct = calculatePercentage(measuredMs, getDurationMs(serviceRange));
+    const coveragePct = calculatePercentage(measuredMs, getDurationMs(input.reportedRange));
     return { engine, coveragePct: Math.min(coveragePct, 100) };
   });
   return least(coverages, (coverage) => coverage.coveragePct);

@@ -1,13 +1,15 @@
 import type { Database } from '../../db/database.js';
-import { MAX_READING_GAP_MS } from '../../readings/flow.js';
 import type { TimeRange } from '../../readings/timeRanges.js';
-import { loadEquipmentHistory, type EquipmentHistory } from '../equipmentHistory.js';
+import { loadEquipmentHistory } from '../equipmentHistory.js';
 import { listUnexplainedLosses } from '../losses/service.js';
+import { padRange } from '../ranges.js';
 import { loadFuelRecords } from '../records.js';
 import { filterSensorFailures } from '../sensorFailure.js';
 import { calculateBalance, createUnknownResult } from './calculation.js';
+import { findClosingMs, findReportedRange } from './closingTime.js';
+import { MAX_LEVEL_INTERVAL_MS } from './levelEstimate.js';
 import { loadMeasurements } from './measurements.js';
-import { listBunkeringRanges, listPartialTransfers, padTransfer } from './movements.js';
+import { listBunkeringRanges, listPartialTransfers } from './movements.js';
 import type { BalanceReason, StockBalance } from './schemas.js';
 import { listTankStocks, type TankStock } from './stock.js';
 
@@ -19,39 +21,26 @@ export async function getStockBalance(
   now: Date,
 ): Promise<StockBalance> {
   const equipment = await loadEquipmentHistory(db, vesselId);
-  const period = { vesselId, startMs: range.startMs, endMs: findClosingMs(equipment, range, now) };
+  const reportedRange = findReportedRange(equipment, range, now);
   const [records, losses] = await Promise.all([
-    loadFuelRecords(db, vesselId, padTransfer(period)),
-    listUnexplainedLosses(db, vesselId, period),
+    loadFuelRecords(db, vesselId, padRange(reportedRange, MAX_LEVEL_INTERVAL_MS)),
+    listUnexplainedLosses(db, vesselId, reportedRange),
   ]);
+  const closingMs = findClosingMs(range, reportedRange, records.deliveries);
+  const period = { vesselId, startMs: range.startMs, endMs: closingMs };
 
   const recordRanges = [
     ...listBunkeringRanges(records.deliveries, period),
     ...listPartialTransfers(records.transfers, period),
   ];
-  const measurements = await loadMeasurements(db, period, recordRanges, equipment.tanks);
-  const input = { ...equipment, ...records, ...measurements, period };
+  const measurements = await loadMeasurements(db, period, recordRanges, equipment.tanks, records);
+  const input = { ...equipment, ...records, ...measurements, period, reportedRange };
   const stocks = listTankStocks(input);
   const balance = { ...calculateBalance(input, stocks), losses };
   if (balance.status === 'balanced' || balance.status === 'unknown') return balance;
 
   const failure = await findSensorFailure(db, stocks);
   return failure ? { ...balance, ...createUnknownResult(failure) } : balance;
-}
-
-/**
- * A period in progress closes at the latest time that its sensors have all reported. A sensor that
- * is over MAX_READING_GAP_MS behind the newest one counts as missing instead.
- */
-function findClosingMs({ tanks, engines }: EquipmentHistory, range: TimeRange, now: Date): number {
-  if (range.endMs <= now.getTime()) return range.endMs;
-
-  const lastReadingsMs = [...tanks, ...engines]
-    .filter((equipment) => equipment.endMs === Infinity)
-    .flatMap((equipment) => equipment.lastReadingMs ?? []);
-  const cutoffMs = Math.max(range.startMs, Math.max(...lastReadingsMs) - MAX_READING_GAP_MS);
-  const currentReadingsMs = lastReadingsMs.filter((timestampMs) => timestampMs >= cutoffMs);
-  return Math.max(range.startMs, Math.min(now.getTime(), ...currentReadingsMs));
 }
 
 async function findSensorFailure(db: Database, stocks: TankStock[]): Promise<BalanceReason | null> {

@@ -18,9 +18,13 @@ export const MAX_COMPARISON_MS = MS_PER_DAY;
 
 /** The points after a detection that can still add to its amount. */
 const FOLLOWING_POINT_COUNT = 12;
+/** Replaces FOLLOWING_POINT_COUNT for a fall that has not ended by then. */
+const EXTENDED_FOLLOWING_POINT_COUNT = 48;
 
 /** A fall of the adjusted stock by `lossM3`, during which `transferredM3` was also transferred. */
 export type Decrease = TimeRange & { lossM3: number; transferredM3: number; toleranceM3: number };
+
+type Fall = TimeRange & { laterPoints: AdjustedPoint[] };
 
 /** Returns the decreases of one series in order. A long leak gives several adjacent ones. */
 export function findDecreases(points: AdjustedPoint[]): Decrease[] {
@@ -66,20 +70,28 @@ function getToleranceM3(reference: Window, current: Window): number {
   });
 }
 
+/** A fall is followed to its end, because a remainder within the tolerance would go uncounted. */
+function locateFall(points: AdjustedPoint[], reference: Window, current: Window): Fall | undefined {
+  const fall = fitFall(points, reference, current, FOLLOWING_POINT_COUNT);
+  const hasEnded = fall && fall.laterPoints.length >= REFERENCE_POINT_COUNT;
+  return hasEnded ? fall : fitFall(points, reference, current, EXTENDED_FOLLOWING_POINT_COUNT);
+}
+
 /**
  * Returns the time of the fall, fitted from the reference to beyond the detection, and the points
  * after it. The fit stops before a refill, a departure or an arrival, which all shift the levels.
  */
-function locateFall(
+function fitFall(
   points: AdjustedPoint[],
   reference: Window,
   current: Window,
-): (TimeRange & { laterPoints: AdjustedPoint[] }) | undefined {
+  followingPointCount: number,
+): Fall | undefined {
   const refillM3 = current.highestRecentM3 + getToleranceM3(reference, current);
   const stopIndex = points.findIndex(
     (point, index) =>
       index > current.index &&
-      (index > current.index + FOLLOWING_POINT_COUNT ||
+      (index > current.index + followingPointCount ||
         point.adjustedStockM3 > refillM3 ||
         point.isUnderWay !== current.point.isUnderWay),
   );

@@ -2,7 +2,7 @@ import type { Database } from '../../db/database.js';
 import { encloseRanges, type TimeRange } from '../../readings/timeRanges.js';
 import { MS_PER_HOUR } from '../../utils/time.js';
 import { lockVesselIfExists } from '../../vessels/queries.js';
-import { loadEquipmentHistory } from '../equipmentHistory.js';
+import { loadEquipmentHistory, type EngineHistory } from '../equipmentHistory.js';
 import { hasOverlap, padRange } from '../ranges.js';
 import { loadFuelRecords } from '../records.js';
 import { adjustSeries, padRecord } from './adjustedSeries.js';
@@ -18,10 +18,14 @@ const CONTEXT_MS = MAX_COMPARISON_MS + 7 * MS_PER_HOUR;
 
 /**
  * Evaluates every unchecked bucket, and raises or revises one fuel_loss alert per episode.
- * It opens its own transactions, so `db` must not be one.
+ * A batch that fails does not block the others. `db` must not be a transaction.
  */
 export async function detectFuelLosses(db: Database, now: Date): Promise<void> {
-  for (const batch of await listUncheckedBatches(db)) await checkBatch(db, batch, now);
+  const errors: unknown[] = [];
+  for (const batch of await listUncheckedBatches(db)) {
+    await checkBatch(db, batch, now).catch((error: unknown) => errors.push(error));
+  }
+  if (errors.length > 0) throw errors[0];
 }
 
 /** Takes the vessel's lock only to save, so that the evaluation does not delay ingestion. */
@@ -54,14 +58,19 @@ async function loadDecreases(
   vesselId: string,
   range: TimeRange,
 ): Promise<Decrease[]> {
-  const equipment = await loadEquipmentHistory(db, vesselId);
-  // Such an engine may also have run during backfilled hours from before its registration.
-  const hasUnmeteredEngine = equipment.engines.some(
+  const { tanks, engines } = await loadEquipmentHistory(db, vesselId);
+  const hasUnmeteredEngine = engines.some(
     (engine) => engine.lastReadingMs === null && engine.endMs === Infinity,
   );
   if (hasUnmeteredEngine) return [];
 
+  const equipment = { tanks, engines: engines.map(extendServiceRange) };
   const seriesList = await loadStockSeries(db, vesselId, equipment, range);
   const records = await loadFuelRecords(db, vesselId, padRecord(range));
   return seriesList.flatMap((series) => adjustSeries(series, records)).flatMap(findDecreases);
+}
+
+/** An installed engine may also have run during backfilled hours from before its first reading. */
+function extendServiceRange(engine: EngineHistory): EngineHistory {
+  return engine.endMs === Infinity ? { ...engine, startMs: -Infinity } : engine;
 }

@@ -7,6 +7,8 @@ export const REFERENCE_POINT_COUNT = 4;
 const MIN_CONFIRMATION_POINT_COUNT = 3;
 /** With fewer readings, the first waves of a rough sea can all read low. */
 const MIN_CONFIRMATION_READING_COUNT = 9;
+/** Over this many points, a rough sea shows in the noise estimate whatever the reading count. */
+const MAX_CONFIRMATION_POINT_COUNT = 6;
 /** The short window follows a change of sea state; the long one prevents a chance underestimate. */
 const NOISE_POINT_COUNTS = [8, 24];
 
@@ -35,9 +37,10 @@ export function buildWindows(points: AdjustedPoint[]): Window[] {
     );
     const recentPoints = sliceUpTo(points, index, REFERENCE_POINT_COUNT);
     const readingsPerPoint = mean(recentPoints, ({ readingCount }) => readingCount) ?? 1;
-    const confirmationCount = Math.max(
-      MIN_CONFIRMATION_POINT_COUNT,
-      Math.ceil(MIN_CONFIRMATION_READING_COUNT / readingsPerPoint),
+    const requiredPointCount = Math.ceil(MIN_CONFIRMATION_READING_COUNT / readingsPerPoint);
+    const confirmationCount = Math.min(
+      Math.max(requiredPointCount, MIN_CONFIRMATION_POINT_COUNT),
+      MAX_CONFIRMATION_POINT_COUNT,
     );
     return {
       index,
