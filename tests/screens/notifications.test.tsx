@@ -128,7 +128,7 @@ describe('settings', () => {
 
     await pressControl('Alert emails', 'switch');
 
-    await screen.findByText(/Something went wrong/);
+    await screen.findByText(/The server had a problem/);
     expect(
       await screen.findByRole('switch', { name: 'Alert emails', checked: true }),
     ).toBeOnTheScreen();
