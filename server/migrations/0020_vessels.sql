@@ -70,7 +70,7 @@ CREATE TABLE sensors (
   UNIQUE (ref_id, kind),
   CHECK ((kind = 'position') = (ref_id IS NULL))
 );
-CREATE INDEX ON sensors (vessel_id);
+CREATE INDEX ON sensors (vessel_id, kind);
 
 -- sensor_id has no foreign key: a cascade over years of rows would block the request that deletes
 -- a vessel, so the purge_readings job removes them.

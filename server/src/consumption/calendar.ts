@@ -15,8 +15,19 @@ export type CalendarUnit = 'day' | 'week' | 'month' | 'year';
 // A date in this module is a YYYY-MM-DD string. Arithmetic on it is done in UTC, where no day is
 // skipped or repeated.
 
+/** `dayjs(time).tz()` would construct a formatter for every poll. */
+const dateFormatsByTimeZone: Record<string, Intl.DateTimeFormat> = {};
+
 export function getLocalDate(time: Date, timeZone: string): string {
-  return dayjs(time).tz(timeZone).format(DATE_FORMAT);
+  dateFormatsByTimeZone[timeZone] ??= new Intl.DateTimeFormat('en', {
+    timeZone,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+  });
+  const parts = dateFormatsByTimeZone[timeZone].formatToParts(time);
+  const { year, month, day } = Object.fromEntries(parts.map(({ type, value }) => [type, value]));
+  return `${year}-${month}-${day}`;
 }
 
 export function addToDate(date: string, count: number, unit: CalendarUnit): string {

@@ -7,6 +7,7 @@ export function createRequestLogger(logger: Logger): RequestHandler {
   return pinoHttp({
     logger,
     customLogLevel: (_request, response) => (response.statusCode >= 500 ? 'error' : 'info'),
+    wrapSerializers: false,
     serializers: {
       req: ({ id, method, url }: Request) => ({ id, method, path: url.split('?')[0] }),
       res: ({ statusCode }: Response) => ({ status: statusCode }),

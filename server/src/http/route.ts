@@ -2,6 +2,7 @@ import type { Request, RequestHandler, Response } from 'express';
 import type { z } from 'zod';
 import { authorizeRequest, type Access, type Credentials } from '../auth/access.js';
 import { createContext, type Context, type Dependencies } from '../dependencies.js';
+import { createAdmissionQueue } from './admissionQueue.js';
 import { createValidationError, ProblemError } from './problems.js';
 import { createBodyReader, DEFAULT_MAX_BODY_BYTES } from './requestBody.js';
 import type { ResponseDefinition } from './responses.js';
@@ -20,6 +21,8 @@ type RouteContract<RouteAccess, Params, Query, Body, Result> = {
   query?: z.ZodObject & z.ZodType<Query>;
   body?: z.ZodType<Body>;
   maxBodyBytes?: number;
+  /** Bounds the memory and database connections that a route with large bodies can take. */
+  maxConcurrency?: number;
   response: ResponseDefinition<Result>;
 };
 
@@ -46,6 +49,14 @@ export function defineRoute<RouteAccess extends Access, Params, Query, Body, Res
     response: Response,
     context: AuthorizedContext<RouteAccess>,
   ): Promise<Body> {
+    // express.json would treat the unread body of a client that has disconnected as absent.
+    if (contract.body && !request.socket.readable) {
+      throw new ProblemError(
+        400,
+        'malformed_json',
+        'The connection closed before the body was read',
+      );
+    }
     try {
       const body = contract.body && (await readBody(request, response));
       return parseInput(contract.body, body, createValidationError);
@@ -56,6 +67,8 @@ export function defineRoute<RouteAccess extends Access, Params, Query, Body, Res
   }
 
   function createHandler(dependencies: Dependencies): RequestHandler {
+    const enqueue = contract.maxConcurrency && createAdmissionQueue(contract.maxConcurrency);
+
     return async (request, response) => {
       const clientContext = { ...createContext(dependencies), clientAddress: request.ip ?? '' };
       const credentials = await authorizeRequest(contract.access, request, clientContext);
@@ -63,9 +76,11 @@ export function defineRoute<RouteAccess extends Access, Params, Query, Body, Res
 
       const params = parseInput(contract.params, request.params, createMalformedIdError);
       const query = parseInput(contract.query, request.query, createValidationError);
-      const body = await parseBody(request, response, context);
+      const loadBody = (): Promise<Body> => parseBody(request, response, context);
+      const handleBody = async (body: Body): Promise<Result> =>
+        handle(Object.assign(context, { params, query, body }));
 
-      const result = await handle(Object.assign(context, { params, query, body }));
+      const result = await (enqueue ? enqueue(loadBody, handleBody) : loadBody().then(handleBody));
       contract.response.send(response.status(contract.response.status), result);
     };
   }

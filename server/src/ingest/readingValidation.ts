@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import type { SensorKind } from '../db/tables.js';
 import type { Measurement } from '../readings/types.js';
 import { gatewayReadingSchema, type GatewayReading, type SkipCode } from './schemas.js';
@@ -15,12 +16,14 @@ const VALUE_BOUNDS = new Map<string, { min: number; max: number }>([
   ['engine_temp', { min: -273.15, max: 3000 }],
 ] satisfies [SensorKind, object][]);
 
+const compiledReadingSchema = z.compile(gatewayReadingSchema);
+
 export type ReadingValidation =
   | { skipCode: null; sensor: SensorState; measurement: Measurement }
   | { skipCode: SkipCode; sensor?: SensorState; detail: string };
 
 export function validateReading(input: unknown, sensors: SensorState[]): ReadingValidation {
-  const { data: reading, error } = gatewayReadingSchema.safeParse(input);
+  const { data: reading, error } = compiledReadingSchema.safeParse(input);
   if (error) {
     const detail = error.issues
       .map(({ path, message }) => [...path, message].join(': '))

@@ -6,6 +6,8 @@ export type StoredReading = Measurement & { sensorId: number; timestampMs: numbe
 export type Reconciliation = {
   /** The rows to insert or replace, in timestamp order. */
   readingsToWrite: Reading[];
+  /** Those that replace their sensor's newest stored reading. */
+  replacements: Reading[];
   /** Those that were their sensor's newest on arrival. Only they drive threshold alerts. */
   currentReadings: Reading[];
   storedCount: number;
@@ -36,8 +38,7 @@ export function reconcileReadings(
   for (const reading of incomingReadings.toSorted((a, b) => a.timestampMs - b.timestampMs)) {
     const { sensor, timestampMs } = reading;
     const key = toReadingKey(sensor.id, timestampMs);
-    const stored =
-      sensor.newest?.timestampMs === timestampMs ? sensor.newest : storedByKey.get(key);
+    const stored = hasNewestTimestamp(reading) ? sensor.newest : storedByKey.get(key);
     const existing = writesByKey.get(key) ?? stored;
 
     if (existing && isSameMeasurement(existing, reading)) duplicateCount += 1;
@@ -48,11 +49,16 @@ export function reconcileReadings(
   const readingsToWrite = [...writesByKey.values()];
   return {
     readingsToWrite,
+    replacements: readingsToWrite.filter(hasNewestTimestamp),
     currentReadings: readingsToWrite.filter((reading) => !isLateReading(reading)),
     storedCount: incomingReadings.length - duplicateCount - conflicts.length,
     duplicateCount,
     conflicts,
   };
+}
+
+function hasNewestTimestamp({ sensor, timestampMs }: IncomingReading): boolean {
+  return sensor.newest?.timestampMs === timestampMs;
 }
 
 function toReadingKey(sensorId: number, timestampMs: number): string {

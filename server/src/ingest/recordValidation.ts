@@ -51,13 +51,15 @@ export function validateRecords(records: unknown[], context: ValidationContext):
   return result;
 }
 
+const compiledRecordSchema = z.compile(gatewayRecordSchema);
+
 type Envelope = { timestampMs: number; readings: unknown[] };
 
 function validateEnvelope(
   input: unknown,
   { deviceSerial, now }: ValidationContext,
 ): Envelope | Rejection {
-  const { data: record, error } = gatewayRecordSchema.safeParse(input);
+  const { data: record, error } = compiledRecordSchema.safeParse(input);
   if (error) {
     const [issue] = error.issues;
     const path = z.core.toDotPath(issue?.path ?? []);
@@ -94,13 +96,24 @@ function partitionReadings(
   const skippedReadings: SkippedReading[] = [];
 
   for (const [readingIndex, input] of record.readings.entries()) {
-    const location = { record_index: recordIndex, reading_index: readingIndex };
     const validation = validateReading(input, vessel.sensors);
     if (validation.skipCode === null) {
-      const { measurement, sensor } = validation;
-      readings.push({ sensor, timestampMs: record.timestampMs, ...location, ...measurement });
+      const { value, lat, lon, sog_kn, cog_deg } = validation.measurement;
+      // Without spread syntax, a batch's thousands of readings take less time and memory.
+      readings.push({
+        sensor: validation.sensor,
+        timestampMs: record.timestampMs,
+        record_index: recordIndex,
+        reading_index: readingIndex,
+        value,
+        lat,
+        lon,
+        sog_kn,
+        cog_deg,
+      });
     } else {
       const { skipCode, detail, sensor } = validation;
+      const location = { record_index: recordIndex, reading_index: readingIndex };
       skippedReadings.push({ ...location, code: skipCode, detail, sensor });
     }
   }

@@ -9,6 +9,8 @@ import {
 import { ingestRecord, ingestRecords, recordInvalidPost } from './service.js';
 
 const MAX_BATCH_BYTES = 5 * 1024 * 1024;
+/** One batch is validated while PostgreSQL stores the other. Each further one costs memory. */
+const MAX_CONCURRENT_BATCH_COUNT = 2;
 
 export const ingestRoutes: Route[] = [
   defineRoute({
@@ -30,6 +32,7 @@ export const ingestRoutes: Route[] = [
     access: 'device',
     body: gatewayBatchSchema,
     maxBodyBytes: MAX_BATCH_BYTES,
+    maxConcurrency: MAX_CONCURRENT_BATCH_COUNT,
     response: defineJsonResponse(202, batchResultSchema),
     onInvalidBody: recordInvalidPost,
     handle: (context) => ingestRecords(context, context.body.records),

@@ -1,11 +1,11 @@
 import { evaluateAlertRules } from '../alerts/evaluation.js';
 import { raiseOrMergeAlerts } from '../alerts/merging.js';
 import { reviseBunkerSessions } from '../bunkering/revision.js';
-import { markRollupsDirty } from '../consumption/dirtyRanges.js';
 import type { Context } from '../dependencies.js';
 import { createFieldError, type ProblemError } from '../http/problems.js';
 import { findDeviceError } from './deviceError.js';
-import { authenticateDevice, findStoredReadings, savePost } from './queries.js';
+import { savePost } from './postStorage.js';
+import { authenticateDevice, deleteStoredReadings, findStoredReadings } from './queries.js';
 import { isLateReading, reconcileReadings } from './reconciliation.js';
 import { validateRecords, type RejectedRecord, type SkippedReading } from './recordValidation.js';
 import { deviceErrorSchema } from './schemas.js';
@@ -41,9 +41,9 @@ export function ingestRecords(
     const evaluation = evaluateAlertRules(vessel, reconciled.currentReadings, now);
 
     const readings = reconciled.readingsToWrite;
+    await deleteStoredReadings(transaction, reconciled.replacements);
     await savePost(transaction, { device, readings, evaluation, error, now });
     await raiseOrMergeAlerts(transaction, evaluation.alerts, now);
-    await markRollupsDirty(transaction, vessel.id, readings);
     await reviseBunkerSessions(transaction, vessel, readings, now);
 
     return {

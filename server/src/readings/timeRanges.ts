@@ -1,3 +1,5 @@
+import { hideArrayLength } from '../db/preparedStatements.js';
+
 /** From `startMs` up to, but not including, `endMs`. */
 export type TimeRange = { startMs: number; endMs: number };
 
@@ -42,7 +44,7 @@ export function splitRange(range: TimeRange, intervalMs: number): TimeRange[] {
 export const VESSEL_RANGES_SQL = `(
   SELECT range_index, vessel_id, start_ms, end_ms,
     to_timestamp(start_ms / 1000) AS start_at, to_timestamp(end_ms / 1000) AS end_at
-  FROM unnest($1::uuid[], $2::float8[], $3::float8[])
+  FROM unnest(${hideArrayLength('$1', 'uuid')}, ${hideArrayLength('$2', 'float8')}, ${hideArrayLength('$3', 'float8')})
     WITH ORDINALITY AS parameter (vessel_id, start_ms, end_ms, range_index)
 ) AS vessel_range`;
 

@@ -15,10 +15,12 @@ import { saveRollups } from './storage.js';
 import { sumBucketRollups } from './sums.js';
 
 // The advisory lock serialises a vessel's refreshes and the row lock delays its deletion. Neither
-// conflicts with the lock that ingestion takes.
+// conflicts with the lock that ingestion takes. The commit need not wait for the disk: a crash that
+// loses it also restores the dirty ranges, so the next refresh repeats the work.
 const lockRollups = prepareStatement(
   'lock_rollups',
-  `SELECT pg_advisory_xact_lock(hashtextextended('rollups:' || id, 0))
+  `SELECT pg_advisory_xact_lock(hashtextextended('rollups:' || id, 0)),
+    set_config('synchronous_commit', 'off', true)
   FROM (SELECT id FROM vessels WHERE id = ANY($1) ORDER BY id FOR KEY SHARE) AS vessel`,
 );
 

@@ -1,5 +1,5 @@
 import type { Database } from '../../db/database.js';
-import { prepareStatement } from '../../db/preparedStatements.js';
+import { hideArrayLength, prepareStatement } from '../../db/preparedStatements.js';
 import { MAX_READING_GAP_MS } from '../../readings/flow.js';
 import type { TimeRange, VesselRange } from '../../readings/timeRanges.js';
 import { BUCKET_MS } from './rollup.js';
@@ -9,7 +9,7 @@ export const SPEED_INFLUENCE_MS = 2 * MAX_READING_GAP_MS;
 
 // One transaction rebuilds at most this much, plus the rest of its last window, which bounds memory.
 const MAX_WINDOW_COUNT = 1000;
-const MAX_READING_COUNT = 100_000;
+const MAX_READING_COUNT = 40_000;
 const READING_COUNT_PER_VESSEL = 20_000;
 
 /** A window never crosses a multiple of this. */
@@ -19,7 +19,7 @@ const BUCKET = `interval '${BUCKET_MS} ms'`;
 const insertStaleWindows = prepareStatement(
   'insert_stale_windows',
   `WITH deleted AS (
-    DELETE FROM dirty_ranges WHERE vessel_id = ANY($1) RETURNING *
+    DELETE FROM dirty_ranges WHERE vessel_id = ANY(${hideArrayLength('$1', 'uuid')}) RETURNING *
   ), dirty AS (
     SELECT vessel_id, min(first_ts) AS first_ts, max(last_ts) AS last_ts
     FROM deleted GROUP BY vessel_id, date_trunc('day', first_ts)
