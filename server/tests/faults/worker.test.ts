@@ -13,9 +13,12 @@ async function startWorkerWithPendingCalls(mockFunction, overrides) {
   let resolveCalls;
   mockFunction.mockReturnValue(new Promise((resolve) => (resolveCalls = resolve)));
   const worker = await startWorker({ ...dependencies, ...overrides });
+  // While the worker's listener exists, Vitest reports no unhandled rejection in later test files.
+  const rejectionListener = process.listeners('unhandledRejection').at(-1);
   onTestFinished(async () => {
     resolveCalls();
     await worker.stop();
+    process.off('unhandledRejection', rejectionListener);
     mockFunction.mockRestore();
   });
 }
