@@ -152,7 +152,7 @@ describe('movements across a boundary', () => {
 });
 
 describe('equipment changes', () => {
-  it('books the fuel in an added tank separately', async () => {
+  it('counts the fuel in an added tank as tank_change_m3', async () => {
     const vessel = await createTug({ tankCount: 2 });
     await postTimeline(vessel, { getLevels: (hour) => [50 - hour / 10, hour < 12 ? null : 35] });
 
@@ -164,7 +164,7 @@ describe('equipment changes', () => {
     });
   });
 
-  it('books the fuel in a removed tank separately', async () => {
+  it('counts the fuel in a removed tank as tank_change_m3', async () => {
     const vessel = await createTug({ tankCount: 2 });
     await postTimeline(vessel, { getLevels: (hour) => [50 - hour / 10, hour < 12 ? 35 : null] });
     setClockHour(12);

@@ -98,7 +98,7 @@ describe('fuel_loss alert', () => {
     expect(listAmounts(await detectLosses(vessel))).toEqual([5]);
   });
 
-  it('is raised when only the level sensor was silent during the loss', async () => {
+  it('is raised when only the levels are missing during the loss', async () => {
     const getLevels = (hour) => (hour > 9 && hour < 12 ? [null] : getLevelsWithLoss(hour));
 
     expect(listAmounts([(await createVesselWithLoss({ getLevels })).alert])).toEqual([5]);

@@ -144,7 +144,7 @@ describe('no fuel_loss alert is raised for', () => {
   });
 
   it.each([
-    ['for good', (hour) => (hour < 10.1 ? 25 : 0)],
+    ['permanently', (hour) => (hour < 10.1 ? 25 : 0)],
     ['from 3% of its tank', (hour) => (hour < 10.1 ? 1.8 : 0)],
     ['in every third reading', (hour) => (hour > 10 && (hour * 4) % 1 === 0 ? 0 : 25)],
   ])('a sensor that drops to zero %s', async (_, getLevel) => {

@@ -1,18 +1,14 @@
 import fc from 'fast-check';
-import pg from 'pg';
-import { expect, it, vi } from 'vitest';
+import { expect, it } from 'vitest';
 import { listAlerts, postFlowsAtSpeed, postNextBatch } from '../support/alerts.js';
+import { countQueries } from '../support/consumption.js';
 import { buildFlow, buildHours, buildLevel, buildTemperature } from '../support/gateway.js';
 import { clock } from '../support/server.js';
 import { createVessel } from '../support/vessels.js';
 
 async function countBatchQueries(flows) {
   const vessel = await createVessel();
-  const querySpy = vi.spyOn(pg.Client.prototype, 'query');
-  await postFlowsAtSpeed(vessel, 9, flows);
-  const queryCount = querySpy.mock.calls.length;
-  querySpy.mockRestore();
-  return queryCount;
+  return countQueries(() => postFlowsAtSpeed(vessel, 9, flows));
 }
 
 async function listAlertsAfterReplay(samples, batchSize) {
@@ -42,10 +38,12 @@ it('merges the 250 episodes of a 1,000-record batch into one alert', async () =>
 
 it('uses as many queries for 250 episodes as for one', async () => {
   const episode = [450, 450, 450, 100];
+  // Both batches have 1,000 records, because a large body takes one more query to check its key.
+  const flowsWithOneEpisode = [...episode, ...Array(996).fill(100)];
 
   const queryCount = await countBatchQueries(Array(250).fill(episode).flat());
 
-  expect(queryCount).toBe(await countBatchQueries(episode));
+  expect(queryCount).toBe(await countBatchQueries(flowsWithOneEpisode));
 });
 
 it('raises the same alerts whatever the batch size', async () => {

@@ -1,56 +1,18 @@
-import { afterEach, beforeEach, expect, it, vi } from 'vitest';
-import { dispatchAlertJob, sendAlertPushJob } from '../../src/alerts/notifications.js';
-import { createContext } from '../../src/dependencies.js';
+import { beforeEach, expect, it } from 'vitest';
 import { createColleague, createOwner } from '../support/accounts.js';
-import { listAlerts, postFlows, postLevels } from '../support/alerts.js';
-import { buildLevel, postNextRecord } from '../support/gateway.js';
-import { db, dependencies, pushSender, runQueuedJobs, smtpSink } from '../support/server.js';
+import { postFlows, postLevels } from '../support/alerts.js';
+import {
+  clearSentMessages,
+  dispatchAlert,
+  getPushToken,
+  listEmailedAddresses,
+  listPushedTokens,
+  registerPushToken,
+} from '../support/notifications.js';
+import { db, pushSender, runQueuedJobs, smtpSink } from '../support/server.js';
 import { createVessel } from '../support/vessels.js';
 
-const getPushToken = (user) => `push-${user.user_id}`;
-const listPushedTokens = () => pushSender.messages.map(({ token }) => token).sort();
-const listEmailedAddresses = () => smtpSink.emails.map(({ to }) => to).sort();
-
-function registerPushToken(user) {
-  return db
-    .updateTable('sessions')
-    .set({ push_token: getPushToken(user) })
-    .where('user_id', '=', user.user_id)
-    .execute();
-}
-
-/** Raises `low_fuel` and queues the jobs of its recipients without running them. */
-async function dispatchAlert(vessel) {
-  await postLevels(vessel, [55]);
-  const [{ id: alertId }] = await listAlerts(vessel);
-  await dispatchAlertJob.run(createContext(dependencies), { alertId });
-  return alertId;
-}
-
-async function retryFailedJobs() {
-  await dependencies.pool.query(
-    'SELECT graphile_worker.reschedule_jobs(ARRAY(SELECT id FROM graphile_worker.jobs), now())',
-  );
-  await runQueuedJobs();
-}
-
-/** Makes the next push hang. Resolves when it has started, with a function that completes it. */
-function blockNextPush() {
-  return new Promise((onStart) => {
-    vi.spyOn(pushSender, 'send').mockImplementationOnce(() => new Promise(onStart));
-  });
-}
-
-beforeEach(() => {
-  pushSender.messages.length = 0;
-  smtpSink.emails.length = 0;
-});
-
-afterEach(async () => {
-  vi.useRealTimers();
-  vi.restoreAllMocks();
-  await retryFailedJobs();
-});
+beforeEach(clearSentMessages);
 
 it('pushes the title and message of a new alert', async () => {
   const vessel = await createVessel();
@@ -138,54 +100,6 @@ it('sends once when the dispatch job runs twice', async () => {
   await runQueuedJobs();
 
   expect(smtpSink.emails).toHaveLength(1);
-});
-
-it.each(['pushSender', 'emailSender'])(
-  'retries only the message that %s failed',
-  async (sender) => {
-    const vessel = await createVessel();
-    const users = [vessel.owner, await createColleague(vessel.owner, 'member')];
-    await Promise.all(users.map(registerPushToken));
-    vi.spyOn(dependencies[sender], 'send').mockRejectedValueOnce(new Error('Connection refused'));
-    await postLevels(vessel, [55]);
-    await runQueuedJobs();
-    expect(pushSender.messages.length + smtpSink.emails.length).toBe(3);
-
-    await retryFailedJobs();
-
-    expect(listPushedTokens()).toEqual(users.map(getPushToken).sort());
-    expect(listEmailedAddresses()).toEqual(users.map(({ email }) => email).sort());
-  },
-);
-
-it('keeps the alert and accepts records while the sender hangs', async () => {
-  const vessel = await createVessel();
-  await registerPushToken(vessel.owner);
-  const pushStarted = blockNextPush();
-  await postLevels(vessel, [55]);
-  const jobsFinished = runQueuedJobs();
-  const completePush = await pushStarted;
-
-  const response = await postNextRecord(vessel, [buildLevel(vessel.tank, 54)]);
-
-  expect(response.body.stored_count).toBe(1);
-  expect(await listAlerts(vessel)).toHaveLength(1);
-  completePush();
-  await jobsFinished;
-});
-
-it('fails a job whose sender hangs for 20 seconds', async () => {
-  const vessel = await createVessel();
-  await registerPushToken(vessel.owner);
-  const payload = { alertId: await dispatchAlert(vessel), pushToken: getPushToken(vessel.owner) };
-  const pushStarted = blockNextPush();
-  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
-  const jobResult = sendAlertPushJob.run(createContext(dependencies), payload);
-  await pushStarted;
-
-  vi.advanceTimersByTime(20_000);
-
-  await expect(jobResult).rejects.toThrow('The sender did not respond within 20000 ms');
 });
 
 it('pushes nothing to a session that ended after the dispatch', async () => {

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { createOwner, createUniqueEmail, PASSWORD } from '../support/accounts.js';
 import { clock, createClient, db } from '../support/server.js';
+import { signIn } from '../support/team.js';
 
-const signIn = (email, password) => createClient().post('/auth/signin').send({ email, password });
 const signUp = (fields) =>
   createClient()
     .post('/auth/signup')

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { buildLevelCurve } from '../../src/bunkering/levelCurve.js';
 import { findDropWarnings } from '../../src/bunkering/levelDrops.js';
-import { buildTank, MS_PER_MINUTE } from './levelSeries.js';
+import { MS_PER_MINUTE } from '../../src/utils/time.js';
+import { buildTank } from './levelSeries.js';
 
 function buildCurve(...levelsByTank) {
   const tanks = levelsByTank.map((levels) => buildTank(levels));

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { findDropWarnings } from '../../src/bunkering/levelDrops.js';
-import { buildTank, MS_PER_MINUTE } from './levelSeries.js';
+import { MS_PER_MINUTE } from '../../src/utils/time.js';
+import { buildTank } from './levelSeries.js';
 
 function listDropVolumes(levels) {
   return findDropWarnings([buildTank(levels)]).warnings.map((warning) => warning.drop_m3);

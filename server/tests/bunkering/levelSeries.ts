@@ -1,4 +1,4 @@
-export const MS_PER_MINUTE = 60_000;
+import { MS_PER_MINUTE } from '../../src/utils/time.js';
 
 /** Returns a 300 m³ tank with `values`: an array of one level a minute, or levels keyed by minute. */
 export function buildTank(values, name = 'Tank 1') {

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { calculateProgress } from '../../src/bunkering/progress.js';
-import { buildTank, MS_PER_MINUTE } from './levelSeries.js';
+import { MS_PER_MINUTE } from '../../src/utils/time.js';
+import { buildTank } from './levelSeries.js';
 
 /** Returns the progress of a delivery of 100 m³ at `minute`. */
 function getProgressAt(minute, ...levelsByTank) {

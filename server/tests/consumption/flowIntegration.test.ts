@@ -1,8 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { buildFlowSegments, integrateFlow } from '../../src/consumption/flowIntegration.js';
-
-const MS_PER_MINUTE = 60_000;
+import { MS_PER_MINUTE } from '../../src/utils/time.js';
 
 /** `flows` holds [minute, L/h] pairs. */
 function integrateMinutes(flows, startMinute = 0, endMinute = 600) {

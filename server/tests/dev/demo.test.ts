@@ -73,6 +73,12 @@ describe('the seeded demo', () => {
     expect(items[0].recipient).toBe('Rig Alpha');
   });
 
+  it('has a balanced week before the outage of the offline vessel', async () => {
+    const report = await getVesselResource('Sunda Star', 'report?period=weekly&date=2025-02-23');
+
+    expect(report.stock_balance.status).toBe('balanced');
+  });
+
   it('has five open alerts', async () => {
     expect(await listAlerts('open')).toEqual([
       'Kestrel Bay: low_fuel',
@@ -106,7 +112,7 @@ describe.each([
   ['Kestrel Bay', [], 'balanced'],
   ['Osprey Point', [], 'loss'],
   ['Sea Tern', [], 'balanced'],
-  ['Sunda Star', [], 'balanced'],
+  ['Sunda Star', [], 'unknown'],
 ])('%s', (name, anomalyKinds, balanceStatus) => {
   it(`has the anomalies [${anomalyKinds}]`, async () => {
     const { anomalies } = await getVesselResource(name, 'maintenance');

@@ -2,6 +2,7 @@ import { range, sum } from 'd3-array';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { getCalendarRange } from '../../src/consumption/calendar.js';
+import { MS_PER_MINUTE } from '../../src/utils/time.js';
 import { createOwner } from '../support/accounts.js';
 import {
   buildPositionAt,
@@ -13,7 +14,6 @@ import {
 import { buildFlow, buildRecord } from '../support/gateway.js';
 import { createVessel } from '../support/vessels.js';
 
-const MS_PER_MINUTE = 60_000;
 const TWO_ENGINES = { tanks: [], engines: [{}, {}] };
 
 const timeZoneArbitrary = fc.constantFrom(...Intl.supportedValuesOf('timeZone'));

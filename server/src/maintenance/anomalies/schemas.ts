@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { engineTempDetailsSchema, flowSpikeDetailsSchema } from '../../alerts/schemas.js';
 import { idSchema } from '../../http/schemas.js';
+import { sensorKindSchema } from '../../readings/schemas.js';
 
 const recurrenceFields = {
   ref_id: idSchema.describe('The tank or engine'),
@@ -34,7 +35,7 @@ const staleSensorAnomalySchema = z
     equipment_name: z.string().nullable(),
     occurred_at: z.date().describe("Time of the sensor's last reading"),
     evidence: z.object({
-      sensor_kind: z.enum(['tank_level', 'engine_flow', 'engine_hours', 'engine_temp', 'position']),
+      sensor_kind: sensorKindSchema,
       vessel_last_seen: z.date(),
     }),
   })
