@@ -40,7 +40,8 @@ export default defineConfig<{ apiUrl: string }>({
       gracefulShutdown,
     },
     {
-      command: 'expo export dev/preview --platform web --no-minify && tsx dev/servePreview.ts',
+      command:
+        'expo export --no-minify --platform web --output-dir dev/preview/dist dev/preview && tsx dev/servePreview.ts',
       env: { PORT: PREVIEW_PORT, EXPO_PUBLIC_API_PORT: API_PORT, EXPO_OFFLINE: '1' },
       url: `http://localhost:${PREVIEW_PORT}`,
       timeout: 600_000,
