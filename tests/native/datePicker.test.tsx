@@ -1,3 +1,4 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
@@ -18,14 +19,16 @@ const systemPicker = Platform.OS === 'ios' ? DateTimePicker : DateTimePickerAndr
 const getPickerProps = () => systemPicker.mock.lastCall[0];
 
 const buildPicker = (props = {}) => (
-  <NativeDatePicker
-    mode="date"
-    title="Start"
-    value="2025-03-02"
-    onSelect={() => {}}
-    onClose={() => {}}
-    {...props}
-  />
+  <BottomSheetModalProvider>
+    <NativeDatePicker
+      mode="date"
+      title="Start"
+      value="2025-03-02"
+      onSelect={() => {}}
+      onClose={() => {}}
+      {...props}
+    />
+  </BottomSheetModalProvider>
 );
 
 it.each([

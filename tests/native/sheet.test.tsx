@@ -1,3 +1,4 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { Sheet } from '@/components/ui/Sheet';
@@ -7,12 +8,13 @@ jest.mock('react-native-safe-area-context', () => ({
   useSafeAreaInsets: () => ({ top: 47, bottom: 34 }),
 }));
 
+const renderSheet = (sheet) => render(sheet, { wrapper: BottomSheetModalProvider });
 const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
 const pressBackButton = () => addBackListener.mock.lastCall[1]();
 
 it('closes on the back button instead of leaving the screen', () => {
   const onClose = jest.fn();
-  render(<Sheet title="Menu" onClose={onClose} />);
+  renderSheet(<Sheet title="Menu" onClose={onClose} />);
 
   const isHandled = pressBackButton();
 
@@ -21,7 +23,7 @@ it('closes on the back button instead of leaving the screen', () => {
 
 it('ignores the back button when it is not dismissible', () => {
   const onClose = jest.fn();
-  render(<Sheet title="Key" isDismissible={false} onClose={onClose} />);
+  renderSheet(<Sheet title="Key" isDismissible={false} onClose={onClose} />);
 
   pressBackButton();
 
@@ -30,7 +32,7 @@ it('ignores the back button when it is not dismissible', () => {
 
 it("ignores the screen reader's escape gesture when it is not dismissible", () => {
   const onClose = jest.fn();
-  render(<Sheet title="Key" isDismissible={false} onClose={onClose} />);
+  renderSheet(<Sheet title="Key" isDismissible={false} onClose={onClose} />);
 
   fireEvent(screen.getByLabelText('Key'), 'accessibilityEscape');
 
@@ -38,7 +40,7 @@ it("ignores the screen reader's escape gesture when it is not dismissible", () =
 });
 
 it('keeps its content above the home indicator', () => {
-  render(<Sheet title="Menu" onClose={() => {}} />);
+  renderSheet(<Sheet title="Menu" onClose={() => {}} />);
 
   expect(screen.getByLabelText('Menu')).toHaveStyle({ paddingBottom: 50 });
 });

@@ -1,10 +1,10 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { ApiProvider } from './ApiProvider';
 import { FormatterProvider } from './FormatterProvider';
+import { SheetProvider } from './SheetProvider';
 import { ThemeProvider } from './ThemeProvider';
 
 /** Sheets render at their provider, so every context that they use is above it. */
@@ -15,7 +15,7 @@ export function RootProviders({ children }: PropsWithChildren): ReactNode {
         <ThemeProvider>
           <ApiProvider>
             <FormatterProvider>
-              <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+              <SheetProvider>{children}</SheetProvider>
               <ToastHost />
             </FormatterProvider>
           </ApiProvider>

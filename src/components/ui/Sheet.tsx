@@ -8,6 +8,7 @@ import { useCallback, useEffect, useRef, type PropsWithChildren, type ReactNode 
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { registerOpenSheet } from '@/store/sheetStore';
 import { useColors } from '@/theme/ThemeContext';
 import { RADII, SCREEN_GUTTER } from '@/theme/tokens';
 import { Text } from './Text';
@@ -42,6 +43,7 @@ export function Sheet({
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
+    return registerOpenSheet();
   }, []);
 
   useEffect(() => {
