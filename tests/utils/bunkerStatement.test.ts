@@ -46,8 +46,8 @@ describe('user text', () => {
 });
 
 it.each([
-  ['Asia/Jakarta', 'Started 2 Mar 2025 08:15 UTC+07:00'],
-  ['America/St_Johns', 'Started 1 Mar 2025 21:45 UTC−03:30'],
+  ['Asia/Jakarta', 'Started 2 Mar 2025, 08:15 UTC+07:00'],
+  ['America/St_Johns', 'Started 1 Mar 2025, 21:45 UTC−03:30'],
 ])('gives a time in %s its date, year and offset', (timeZone, expected) => {
   expect(extractText(buildHtml({}, timeZone))).toContain(expected);
 });

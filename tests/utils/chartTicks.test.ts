@@ -20,10 +20,10 @@ describe('createTimeTicks', () => {
 
   it('labels a month with dates', () => {
     expect(listLabels('Asia/Jakarta', '2024-02-01T00:00Z', '2024-03-01T00:00Z')).toEqual([
-      '4 Feb',
-      '11 Feb',
-      '18 Feb',
-      '25 Feb',
+      '4\u00A0Feb',
+      '11\u00A0Feb',
+      '18\u00A0Feb',
+      '25\u00A0Feb',
     ]);
   });
 

@@ -57,6 +57,10 @@ describe('times', () => {
     });
   });
 
+  it('puts no-break spaces inside a date and a comma after it', () => {
+    expect(jakarta.formatDayAndTime('2024-01-02T15:00:00Z')).toBe('2\u00A0Jan\u00A02024, 22:00');
+  });
+
   it('converts a wall clock back to an instant that shows the same, in any zone', () => {
     const zones = fc.constantFrom(
       'Australia/Lord_Howe',

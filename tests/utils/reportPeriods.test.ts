@@ -3,6 +3,7 @@ import { i18n } from '@/i18n';
 import { formatPeriod, getCalendarPeriod } from '@/utils/reports/reportPeriods';
 import { addDays } from '@/utils/time/instants';
 import { createTimeFormatter } from '@/utils/time/timeFormat';
+import { normalizeSpaces } from '../support/messageContext';
 
 it.each([
   ['daily', '2024-02-29', '2024-02-29', '2024-02-29'],
@@ -36,5 +37,7 @@ it.each([
 ])('labels a %s period by its dates, also west of Greenwich', (period, expectedLabel) => {
   const formatter = createTimeFormatter('en-GB', 'Pacific/Honolulu', i18n.getFixedT('en'));
 
-  expect(formatPeriod(getCalendarPeriod(period, '2024-03-01'), formatter)).toBe(expectedLabel);
+  const label = formatPeriod(getCalendarPeriod(period, '2024-03-01'), formatter);
+
+  expect(normalizeSpaces(label)).toBe(expectedLabel);
 });

@@ -10,7 +10,7 @@ import {
 } from './instants';
 import { createZonedClock, resolveTimeZone, type ZonedClock } from './zonedClock';
 
-/** Instants are shown in the company's time zone, on a 24-hour clock. */
+/** Instants are shown in the company's time zone, on a 24-hour clock. A date never wraps. */
 export type TimeFormatter = ZonedClock & {
   /** The company's time zone, or UTC when the phone does not know it. */
   timeZone: string;
@@ -20,7 +20,7 @@ export type TimeFormatter = ZonedClock & {
   formatTime: (instant: Instant) => string;
   /** `Today`, `Yesterday` or `9 Nov` */
   formatDay: (instant: Instant) => string;
-  /** `Today 08:15`, as a label or value. */
+  /** `Today 08:15` or `9 Nov, 08:15`, as a label or value. */
   formatDayAndTime: (instant: Instant) => string;
   /** `08:15` today and `9 Nov, 08:15` otherwise, for use inside a sentence. */
   formatInstant: (instant: Instant) => string;
@@ -49,22 +49,28 @@ export function createTimeFormatter(
       locale,
       { ...options, timeZone: 'UTC' },
     ));
-    return dateFormat.format(Date.parse(date));
+    return dateFormat.format(Date.parse(date)).replaceAll(' ', '\u00A0');
   }
 
   function formatTime(instant: Instant): string {
     return clock.toWallClock(instant).time;
   }
 
-  function formatDay(instant: Instant): string {
-    const { date } = clock.toWallClock(instant);
+  function findRelativeDayName(date: string): string | null {
     const today = getToday();
     if (date === today) return t('common.today');
-    return date === addDays(today, -1) ? t('common.yesterday') : formatCalendarDate(date);
+    return date === addDays(today, -1) ? t('common.yesterday') : null;
+  }
+
+  function formatDay(instant: Instant): string {
+    const { date } = clock.toWallClock(instant);
+    return findRelativeDayName(date) ?? formatCalendarDate(date);
   }
 
   function formatDayAndTime(instant: Instant): string {
-    return `${formatDay(instant)} ${formatTime(instant)}`;
+    const { date, time } = clock.toWallClock(instant);
+    const dayName = findRelativeDayName(date);
+    return dayName === null ? formatInstant(instant) : `${dayName} ${time}`;
   }
 
   function formatInstant(instant: Instant): string {

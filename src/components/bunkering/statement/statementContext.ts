@@ -19,5 +19,5 @@ export type StatementContext = {
 export function formatFullInstant(instant: Instant, formatter: TimeFormatter): string {
   const { date, time } = formatter.toWallClock(instant);
   const zone = formatUtcOffset(formatter.getOffsetMs(toEpochMs(instant)) / MS_PER_MINUTE);
-  return `${formatter.formatCalendarDate(date, FULL_DATE_OPTIONS)} ${time} ${zone}`;
+  return `${formatter.formatCalendarDate(date, FULL_DATE_OPTIONS)}, ${time} ${zone}`;
 }
