@@ -1,23 +1,32 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { ThemeContext } from '@/theme/ThemeContext';
 import { playSelectionHaptic } from '@/utils/haptics';
 import type { SelectionProps } from './options';
 import { Text, UNSET_LINE_HEIGHT } from './Text';
 import { Touchable } from './Touchable';
+
+/** The selected segment is lighter than its track in both schemes. */
+const SURFACE_CLASSES = {
+  light: { track: 'bg-inset', thumb: 'bg-card' },
+  dark: { track: 'bg-card', thumb: 'bg-border' },
+};
 
 export function SegmentedControl<Value extends string>({
   options,
   selectedValue,
   onSelect,
 }: SelectionProps<Value>): ReactNode {
+  const surfaceClasses = SURFACE_CLASSES[use(ThemeContext)];
+
   function selectValue(value: Value): void {
     playSelectionHaptic();
     onSelect(value);
   }
 
   return (
-    <View role="radiogroup" className="flex-row rounded-control bg-inset">
+    <View role="radiogroup" className={clsx('flex-row rounded-control', surfaceClasses.track)}>
       {options.map(({ value, label }) => {
         const isSelected = value === selectedValue;
         return (
@@ -31,7 +40,7 @@ export function SegmentedControl<Value extends string>({
             <View
               className={clsx(
                 'grow items-center justify-center rounded-[9px] px-0.5 py-1',
-                isSelected ? 'bg-card' : 'bg-inset',
+                isSelected ? surfaceClasses.thumb : surfaceClasses.track,
               )}
             >
               <Text

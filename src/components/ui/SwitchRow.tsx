@@ -36,9 +36,14 @@ export function SwitchRow({
   }
 
   const indicator = (
-    <View className={clsx('w-12 rounded-full p-[3px]', isChecked ? 'bg-accent' : 'bg-muted')}>
+    <View
+      className={clsx(
+        'w-12 rounded-full border-2 p-[3px]',
+        isChecked ? 'border-accent bg-accent' : 'border-muted bg-inset',
+      )}
+    >
       <Animated.View style={thumbStyle}>
-        <View className="size-[22px] rounded-full bg-card" />
+        <View className={clsx('size-[18px] rounded-full', isChecked ? 'bg-card' : 'bg-muted')} />
       </Animated.View>
     </View>
   );

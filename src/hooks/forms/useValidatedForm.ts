@@ -54,8 +54,13 @@ export function useValidatedForm<Fields extends FieldValues, Output>({
       form.setError(fieldName as FieldPath<Fields>, { message }, { shouldFocus: true });
       return;
     }
-    if (problem && REFUSAL_STATUSES.includes(problem.status)) showErrorToast(message);
-    else announceError(message);
+    if (problem && REFUSAL_STATUSES.includes(problem.status)) {
+      showErrorToast(message);
+      // An error without a message fails the submission and shows no banner beside the toast.
+      form.setError('root', { type: 'refused' });
+      return;
+    }
+    announceError(message);
     form.setError('root', { message });
   }
 
