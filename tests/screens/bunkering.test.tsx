@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { updateSettings } from '@/store/settingsStore';
 import { buildAccount } from '../../dev/api/fixtures/account';
 import {
   buildActiveBunkerSession,
@@ -28,6 +29,16 @@ describe('start form', () => {
       'tank-1',
       'tank-2',
     ]);
+  });
+
+  it('shows a refusal once', async () => {
+    api.failOperation('startBunkerSession', { status: 409, code: 'tank_has_active_session' });
+    renderApp(START_PATH);
+    await fillFields({ Port: 'Merak', 'Declared volume': '100' });
+
+    await pressControl('Start session');
+
+    expect(await screen.findAllByText(/session is already running/)).toHaveLength(1);
   });
 
   it('warns when the quantity will not fit', async () => {
@@ -173,4 +184,28 @@ describe('completed session', () => {
 
     expect(await screen.findByText(/Couldn’t create the statement/)).toBeOnTheScreen();
   });
+});
+
+it("names the delivery note's factor under a session's tonnes", async () => {
+  updateSettings({ stockUnit: 't' });
+  api.responses.getBunkerSession = buildBunkerSession({
+    volume_correction_factor: 0.98,
+    tonnes_per_m3: 0.93,
+  });
+
+  renderApp(SESSION_PATH);
+
+  expect(await screen.findByText(/Tonnes at the delivery note’s 0.9300/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['Add tank', []],
+  ['Check equipment', [buildTank({ level_m3: null })]],
+])('offers an owner "%s" until a tank level exists', async (expectedLabel, tanks) => {
+  api.responses.getDashboard = buildVessel({ tanks });
+  api.responses.listBunkerSessions = { items: [], next_cursor: null };
+
+  renderApp('/vessels/vessel-1?tab=bunkering');
+
+  expect(await screen.findByRole('button', { name: expectedLabel })).toBeOnTheScreen();
 });

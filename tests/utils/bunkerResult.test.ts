@@ -36,7 +36,7 @@ describe('verdict', () => {
   );
 
   it.each([
-    [100, 0.54, '0.54\u00A0m³ (0.54%)'],
+    [100, 0.54, '0.540\u00A0m³ (0.54%)'],
     [100, 0.501, '0.501\u00A0m³ (0.501%)'],
     [1000, 5.001, '5.001\u00A0m³ (0.5001%)'],
   ])('shows %s m³ short by %s as more than the tolerance', (declared, shortfall, expected) => {
@@ -63,7 +63,7 @@ describe('tonnes', () => {
     const session = buildBunkerSession({ ...NOTE_IN_TONNES, delivered_m3: 159.1 });
 
     expect(formatResult(session, tonnesFormatter)).toMatchObject({
-      declared: { value: '157.85' },
+      declared: { value: '157.850' },
       delivered: { value: '155.336' },
       difference: { value: '−2.514' },
     });
@@ -101,4 +101,14 @@ it('shows a difference that equals the shown delivered minus the shown declared'
       },
     ),
   );
+});
+
+it.each([
+  [0.2, '79.8', '80.0'],
+  [0.17, '79.830', '80.000'],
+])('shows 80 m³ short by %s as %s of %s', (shortfall, expectedDelivered, expectedDeclared) => {
+  expect(formatResult(buildResult(80, shortfall, {}), volumeFormatter)).toMatchObject({
+    delivered: { value: expectedDelivered },
+    declared: { value: expectedDeclared },
+  });
 });

@@ -65,6 +65,7 @@ export function SessionCard({ vessel, session }: SessionCardProps): ReactNode {
               variant="captionStrong"
               color={verdict === 'short' ? 'danger' : 'muted'}
               isNumeric
+              className="ml-auto"
             >
               {result.difference.text}
             </Text>

@@ -10,6 +10,7 @@ import { Section } from '@/components/ui/Section';
 import { usePermissions } from '@/hooks/account/usePermissions';
 import { loadNextPage, type PagedQuery } from '@/hooks/query/usePagedQuery';
 import { BunkeringLinks } from './BunkeringLinks';
+import { NoTankLevelState } from './NoTankLevelState';
 import { SessionCard } from './SessionCard';
 import { StartSessionButton } from './StartSessionButton';
 
@@ -27,15 +28,21 @@ export function SessionList({ vessel, sessions, query }: SessionListProps): Reac
   const startButton = canAddSession && <StartSessionButton vessel={vessel} />;
   const links = <BunkeringLinks vesselId={vessel.id} canAddSession={canAddSession} />;
 
-  function describeNextStep(): string {
-    if (!hasTankLevel) return t('bunkering.list.emptyWithoutLevels');
-    return t(canOperate ? 'bunkering.list.empty' : 'bunkering.list.emptyForViewer');
+  if (sessions.length === 0 && !hasTankLevel) {
+    return (
+      <ScrollContent onRefresh={query.refetch}>
+        <NoTankLevelState vessel={vessel} />
+      </ScrollContent>
+    );
   }
-
   if (sessions.length === 0) {
     return (
       <ScrollContent onRefresh={query.refetch}>
-        <EmptyState icon={Fuel} title={t('bunkering.list.emptyTitle')} message={describeNextStep()}>
+        <EmptyState
+          icon={Fuel}
+          title={t('bunkering.list.emptyTitle')}
+          message={t(canOperate ? 'bunkering.list.empty' : 'bunkering.list.emptyForViewer')}
+        >
           {startButton}
         </EmptyState>
         {links}

@@ -4,10 +4,9 @@ import type { Schema } from '@/api/types';
 import { useFieldSchemas } from '@/hooks/forms/useFieldSchemas';
 import { useFormatter } from '@/hooks/ui/useFormatter';
 import { parseNumberInput } from '@/utils/format/numberInput';
-import type { StockUnit } from '@/utils/format/quantityFormat';
+import { LITRES_PER_M3, type StockUnit } from '@/utils/format/quantityFormat';
 
 const LIMITS = inputLimits.startBunkerSession;
-const LITRES_PER_M3 = 1000;
 
 export type DeclarationInput = {
   unit: StockUnit;

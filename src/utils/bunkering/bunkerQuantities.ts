@@ -21,9 +21,9 @@ export function countEnteredDecimals(value: number): number {
   return range(MAX_ENTERED_DECIMALS).find(isExact) ?? MAX_ENTERED_DECIMALS;
 }
 
-/** The fewest decimals, at least one, that show all of `amounts` to the litre or kilogram. */
+/** One decimal when that shows all of `amounts` exactly, otherwise every litre or kilogram. */
 export function countSharedDecimals(amounts: number[]): number {
-  return Math.max(1, ...amounts.map(countDecimals));
+  return amounts.every((amount) => countDecimals(amount) <= 1) ? 1 : MEASURED_DECIMALS;
 }
 
 /** `difference` is delivered − declared after rounding, so the three figures always add up. */
@@ -48,8 +48,7 @@ export function formatResult(
 ): ResultFigures<Quantity> & { absoluteDifference: Quantity } {
   const { declared, delivered, difference } = convertResult(session, stockUnit);
   const decimals = countSharedDecimals([declared, delivered]);
-  const declaredDecimals =
-    declared === session.declared_t ? countEnteredDecimals(declared) : decimals;
+  const declaredDecimals = Math.max(decimals, countEnteredDecimals(declared));
   return {
     declared: formatQuantity(declared, stockUnit, declaredDecimals),
     delivered: formatQuantity(delivered, stockUnit, decimals),

@@ -6,6 +6,7 @@ import { formatResult } from './bunkerQuantities';
 
 const TOLERANCE_PCT = 0.5;
 
+const MIN_PERCENTAGE_DECIMALS = 2;
 /** Resolves one litre of the largest declared volume. */
 const MAX_PERCENTAGE_DECIMALS = 7;
 
@@ -24,15 +25,14 @@ export function getVerdict(session: Session): Verdict {
 export function formatMismatch(
   session: Pick<Session, 'declared_m3' | 'delivered_m3' | 'is_short_delivery'>,
   formatQuantity: QuantityFormatter['formatQuantity'],
-  minDecimals = 2,
 ): string {
   // `mismatch_pct` has 3 decimals, which turn 5.001 m³ of 1,000 into exactly 0.5.
   const percentage = Math.abs(1 - session.delivered_m3 / session.declared_m3) * 100;
   const lowerBound = session.is_short_delivery ? TOLERANCE_PCT : 0;
-  const decimals = range(minDecimals, MAX_PERCENTAGE_DECIMALS + 1).find(
+  const decimals = range(MIN_PERCENTAGE_DECIMALS, MAX_PERCENTAGE_DECIMALS + 1).find(
     (candidate) => Number(percentage.toFixed(candidate)) > lowerBound,
   );
-  return formatQuantity(percentage, 'percent', decimals ?? minDecimals).text;
+  return formatQuantity(percentage, 'percent', decimals ?? MIN_PERCENTAGE_DECIMALS).text;
 }
 
 export function describeResult(

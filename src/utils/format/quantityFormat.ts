@@ -6,6 +6,7 @@ export type StockUnit = (typeof STOCK_UNITS)[number];
 /** `text` joins `value` and `unit` for use in a sentence. */
 export type Quantity = { value: string; unit: string; text: string };
 
+export const LITRES_PER_M3 = 1000;
 export const MISSING_VALUE = '–';
 
 const DEFAULT_DECIMALS = {

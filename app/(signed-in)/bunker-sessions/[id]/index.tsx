@@ -8,7 +8,6 @@ import { QueryContent } from '@/components/query/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { usePermissions } from '@/hooks/account/usePermissions';
 import { useBunkerSession } from '@/hooks/bunkering/useBunkerSession';
-import { describeTanks } from '@/utils/bunkering/bunkerWarnings';
 
 export default function BunkerSessionRoute(): ReactNode {
   const { t } = useTranslation();
@@ -20,10 +19,7 @@ export default function BunkerSessionRoute(): ReactNode {
   return (
     <Screen
       title={t('bunkering.title')}
-      subtitle={
-        session &&
-        [session.vessel_name, describeTanks(session.tank_names, t), session.port].join(' · ')
-      }
+      subtitle={session && `${session.vessel_name} · ${session.port}`}
       action={session && canOperate && <SessionMenuButton session={session} />}
     >
       <QueryContent

@@ -6,7 +6,6 @@ import { Card } from '@/components/ui/Card';
 import { Figure } from '@/components/ui/Figure';
 import { FigureGrid } from '@/components/ui/FigureGrid';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { QuantityText } from '@/components/ui/QuantityText';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/ui/useFormatter';
 import {
@@ -34,7 +33,6 @@ export function ProgressCard({
   const { t } = useTranslation();
   const { stockUnit, convertStock, formatStock, formatQuantity } = useFormatter();
   const { delivered, declared } = formatProgress(session, formatStock);
-  const declaredSuffix = t('bunkering.ofDeclared', { declared: declared.text });
 
   function formatFlowRate(rateM3H: number | null): Quantity {
     const rate = rateM3H === null ? null : convertStock(rateM3H, getSessionDensity(session));
@@ -57,10 +55,14 @@ export function ProgressCard({
             isStale={hasRefreshFailed || session.tanks.some((tank) => tank.is_level_stale)}
           />
         </View>
-        <QuantityText
-          variant="display"
-          quantity={{ value: delivered.value, unit: declaredSuffix }}
-        />
+        <View accessible className="flex-row flex-wrap items-baseline gap-x-2">
+          <Text variant="display" isNumeric>
+            {delivered.value}
+          </Text>
+          <Text variant="lead" color="muted" isNumeric className="shrink">
+            {t('bunkering.ofDeclared', { declared: declared.text })}
+          </Text>
+        </View>
       </View>
       <ProgressBar percentage={progress.delivered_pct} />
       <FigureGrid minColumnWidth={MIN_FIGURE_WIDTH}>

@@ -11,6 +11,7 @@ import { Section } from '@/components/ui/Section';
 import { usePermissions } from '@/hooks/account/usePermissions';
 import { listOverflowWarnings } from '@/utils/bunkering/bunkerWarnings';
 import { ShareStatementButton } from '../statement/ShareStatementButton';
+import { ConversionCaption } from './ConversionCaption';
 import { DeliveryNoteSection } from './DeliveryNoteSection';
 import { DropsBanner } from './DropsBanner';
 import { LevelChartCard } from './LevelChartCard';
@@ -65,6 +66,7 @@ export function SessionDetail({ session, query }: SessionDetailProps): ReactNode
         <LevelChartCard session={session} />
         <DropsBanner session={session} />
         <SessionFacts session={session} />
+        <ConversionCaption session={session} />
         <Section title={t('bunkering.tanks')}>
           <RowGroup>
             {session.tanks.map((tank) => (
