@@ -14,7 +14,7 @@ test('a level of 55 raises one low fuel alert, and 54 no second', async ({
   await page.getByRole('tab', { name: 'Alerts, 1 open alert' }).click();
 
   await expect(getButton(page, /^Low fuel/)).toHaveText([
-    /55\.0\sm³ on board \(18%\), below the 20% limit/,
+    /Fuel fell to 55\.0\sm³ \(18%\), below the 20% limit/,
   ]);
 });
 

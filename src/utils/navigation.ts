@@ -16,6 +16,12 @@ export function goBack(): void {
   else router.replace('/');
 }
 
-export function openVessel(vesselId: string, tab: VesselTab = 'overview'): void {
-  router.push(`/vessels/${vesselId}?tab=${tab}`);
+/** `tabParams` are the route parameters that the tab reads. */
+export function openVessel(
+  vesselId: string,
+  tab: VesselTab = 'overview',
+  tabParams: Record<string, string> = {},
+): void {
+  const query = new URLSearchParams({ tab, ...tabParams }).toString();
+  router.push(`/vessels/${vesselId}?${query}`);
 }

@@ -115,3 +115,9 @@ describe('notes', () => {
     expect(screen.queryByRole('button', { name: /Add note|injectors/ })).not.toBeOnTheScreen();
   });
 });
+
+it('opens the section that the route names', async () => {
+  renderApp('/vessels/vessel-1?tab=maintenance&section=anomalies');
+
+  expect(await screen.findByText('No anomalies in the last 7 days')).toBeOnTheScreen();
+});

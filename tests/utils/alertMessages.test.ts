@@ -14,7 +14,7 @@ function formatMessage(kind, details, settings?) {
 
 it.each([
   [
-    '14.2 m³ on board (17%), below the 20% limit.',
+    'Fuel fell to 14.2 m³ (17%), below the 20% limit.',
     'low_fuel',
     { fuel_m3: 14.2, fuel_pct: 17.317, low_pct: 20 },
   ],
@@ -29,12 +29,12 @@ it.each([
     { ...engine, condition: 'median', flow_lph: 1.2, median_flow_lph: 0.8, sog_kn: 9.4 },
   ],
   [
-    '9.6 m³ received of 10.0 m³ declared at Merak (4.0% short).',
+    '9.6 m³ received of 10.0 m³ declared at Merak (4.00% short).',
     'bunker_mismatch',
     { ...delivery, delivered_m3: 9.6, mismatch_pct: 4 },
   ],
   [
-    '9.98 m³ received of 10.00 m³ declared at Merak, within tolerance after a revision.',
+    '9.980 m³ received of 10.000 m³ declared at Merak, within tolerance after a revision.',
     'bunker_mismatch',
     { ...delivery, delivered_m3: 9.98, mismatch_pct: 0.2, is_short_delivery: false },
   ],
@@ -43,10 +43,14 @@ it.each([
     'offline',
     { last_seen: '2024-03-01T23:15:00Z' },
   ],
-  ['Main port is 24 running hours from service.', 'service_due', { ...engine, remaining_h: 23.98 }],
-  ['Main port is due for service.', 'service_due', { ...engine, remaining_h: -0.2 }],
   [
-    'Main port is 1 running hour overdue for service.',
+    'Main port was 24 running hours from service.',
+    'service_due',
+    { ...engine, remaining_h: 23.98 },
+  ],
+  ['Main port was due for service.', 'service_due', { ...engine, remaining_h: -0.2 }],
+  [
+    'Main port was 1 running hour overdue for service.',
     'service_due',
     { ...engine, remaining_h: -1 },
   ],
@@ -90,7 +94,7 @@ it("converts a delivery to tonnes by its own density, not the vessel's", () => {
   const details = { ...delivery, delivered_m3: 9.6, mismatch_pct: 4 };
 
   expect(formatMessage('bunker_mismatch', details, { stockUnit: 't' })).toContain(
-    '8.16 t received of 8.50 t',
+    '8.160 t received of 8.500 t',
   );
 });
 
@@ -98,6 +102,6 @@ it('formats in Indonesian with decimal commas', () => {
   const details = { fuel_m3: 14.2, fuel_pct: 17.317, low_pct: 20 };
 
   expect(formatMessage('low_fuel', details, { locale: 'id-ID' })).toBe(
-    '14,2 m³ di kapal (17%), di bawah batas 20%.',
+    'Bahan bakar turun ke 14,2 m³ (17%), di bawah batas 20%.',
   );
 });

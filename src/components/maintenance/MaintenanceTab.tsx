@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schema } from '@/api/types';
@@ -13,17 +14,22 @@ type MaintenanceTabProps = { vessel: Schema<'Dashboard'> };
 
 export function MaintenanceTab({ vessel }: MaintenanceTabProps): ReactNode {
   const { t } = useTranslation();
-  const [section, setSection] = useState<(typeof SECTIONS)[number]>('service');
+  const params = useLocalSearchParams<{ section?: string }>();
+  const section = SECTIONS.find((name) => name === params.section) ?? 'service';
+  const selectSection = (name: string): void => router.setParams({ section: name });
+
   return (
     <View className="flex-1 gap-3">
       <View className="px-4">
         <SegmentedControl
           options={SECTIONS.map((value) => ({ value, label: t(`maintenance.sections.${value}`) }))}
           selectedValue={section}
-          onSelect={setSection}
+          onSelect={selectSection}
         />
       </View>
-      {section === 'service' && <ServiceList vesselId={vessel.id} onSelectSection={setSection} />}
+      {section === 'service' && (
+        <ServiceList vesselId={vessel.id} onSelectSection={selectSection} />
+      )}
       {section === 'anomalies' && <AnomalyList vesselId={vessel.id} />}
       {section === 'notes' && <NoteList vesselId={vessel.id} />}
     </View>

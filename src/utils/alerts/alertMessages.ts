@@ -98,7 +98,7 @@ function describeBunkerMismatch(
   };
   if (!details.is_short_delivery) return t('alerts.messages.revisedDelivery', delivery);
 
-  const shortfall = formatMismatch(details, formatQuantity, 1);
+  const shortfall = formatMismatch(details, formatQuantity);
   return t('alerts.messages.shortDelivery', { ...delivery, shortfall });
 }
 

@@ -3,11 +3,22 @@ import type { MessageContext } from '@/utils/alerts/alertMessages';
 
 export type ServiceStatus = 'onSchedule' | 'due' | 'overdue' | 'unreported' | 'counterReset';
 
+/** Subtracts after rounding, so that the result matches the two hour figures shown beside it. */
+export function countHoursToService(
+  engine: Pick<
+    Schema<'EngineGauge'>,
+    'running_hours' | 'hours_at_last_service' | 'service_interval_h'
+  >,
+): number {
+  const nextServiceHours = (engine.hours_at_last_service ?? 0) + engine.service_interval_h;
+  return Math.round(nextServiceHours) - Math.round(engine.running_hours ?? 0);
+}
+
 export function getServiceStatus(engine: Schema<'EngineMaintenance'>): ServiceStatus {
   const progress = engine.service_progress;
   if (engine.running_hours === null || engine.hours_at_last_service === null) return 'unreported';
   if (!progress) return 'counterReset';
-  if (Math.round(progress.remaining_h) < 0) return 'overdue';
+  if (countHoursToService(engine) < 0) return 'overdue';
   return progress.is_due ? 'due' : 'onSchedule';
 }
 
@@ -25,7 +36,7 @@ export function describeServiceSchedule(
     });
   }
 
-  const remainingH = Math.round(engine.service_progress.remaining_h);
+  const remainingH = countHoursToService(engine);
   const duration = { count: Math.abs(remainingH), hours: formatNumber(Math.abs(remainingH)) };
   if (remainingH < 0) return t('maintenance.service.overdue', duration);
 
