@@ -65,7 +65,7 @@ test('every main screen has named 44 pt controls and an offline label', async ({
   await openApp();
 
   await checkTabs(page, 'App', APP_TABS);
-  await getButton(page, /Sea Tern Offshore supply/).click();
+  await getButton(page, /Sea Tern.+Offshore supply/).click();
   await checkTabs(page, 'Vessel', VESSEL_TABS);
   await getButton(page, 'Tanjung Priok').click();
   await checkScreen(page, 'Bunker session', 'Delivered so far');

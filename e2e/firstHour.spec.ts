@@ -32,7 +32,7 @@ test('a new company gets from sign-up to an invitation using only the screens', 
   await test.step('add a vessel', async () => {
     const vessel = { 'Vessel name': 'Sea Tern', 'Vessel type': 'Offshore supply' };
     await submitForm(page, 'Add vessel', vessel, 'Save vessel');
-    await getButton(page, /Sea Tern Offshore supply/).click();
+    await getButton(page, /Sea Tern.+Offshore supply/).click();
     await expect(getVisibleText(page, 'Set up this vessel')).toBeVisible();
   });
 
@@ -63,7 +63,7 @@ test('a new company gets from sign-up to an invitation using only the screens', 
     await page.getByRole('tab', { name: 'Bunkering' }).click();
     const declaration = { Port: 'Tanjung Priok', 'Declared volume': '100' };
     await submitForm(page, 'Start session', declaration, 'Start session');
-    await expect(getVisibleText(page, '0.0 of 100.0 m³ declared')).toBeVisible();
+    await expect(getVisibleText(page, /^0\.0\s*of 100\.0\sm³ declared/)).toBeVisible();
 
     runShellCommand(
       sampleRequest
@@ -80,7 +80,7 @@ test('a new company gets from sign-up to an invitation using only the screens', 
     await getButton(page, 'Back').click();
     await getButton(page, 'Vessel menu').waitFor();
     await getButton(page, 'Back').click();
-    await expect(getButton(page, /Sea Tern Offshore supply/)).toContainText('250.0 m³');
+    await expect(getButton(page, /Sea Tern.+Offshore supply/)).toContainText('250.0 m³');
   });
 
   await test.step('export a report', async () => {

@@ -16,7 +16,7 @@ test('a new account adds its first vessel, which is offline', async ({ page }) =
   await fillFields(page, { 'Vessel name': 'Sea Tern', 'Vessel type': 'Offshore supply' });
   await getButton(page, 'Save vessel').click();
 
-  await expect(getButton(page, /Sea Tern Offshore supply/)).toContainText('Offline');
+  await expect(getButton(page, /Sea Tern.+Offshore supply/)).toContainText('Offline');
 });
 
 test('the open dashboard shows the first reading', async ({ page, company, openApp }) => {

@@ -1,7 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { getMinutesAgo } from '../../dev/api/fixtures/time';
 import { buildEngine, buildTank, buildVessel } from '../../dev/api/fixtures/vessels';
+import { pressControl } from '../support/actions';
 import { advanceTime, api, renderApp } from '../support/renderApp';
 
 function renderDashboard(overrides = {}) {
@@ -12,11 +13,22 @@ function renderDashboard(overrides = {}) {
 it.each([
   ['stock', {}, '150.0 m³ · 50%'],
   ['a low tank', { tanks: [buildTank({ level_pct: 18, is_low: true })] }, 'Low 18%'],
-  ['a stale vessel', { status: 'stale', last_seen: getMinutesAgo(11) }, /no reading for 11 min/],
+  [
+    'a stale vessel',
+    { status: 'stale', last_seen: getMinutesAgo(11) },
+    /Stale data: no reading for 11 min/,
+  ],
+  [
+    'an offline vessel',
+    { status: 'offline', last_seen: getMinutesAgo(300) },
+    /Vessel offline: no reading for 5 h/,
+  ],
   ['a backlog', { status: 'offline', is_receiving_backlog: true }, 'Receiving older data'],
   ['a missing device', { last_seen: null, has_active_device: false }, 'Register a sensor device'],
   ['a partial total', { unreported_tank_count: 1 }, /leaves out 1 tank/],
   ['endurance, rounded down', { endurance_days: 4.9 }, /lasts about 4 days/],
+  ['what endurance leaves out', {}, /Transfers off the vessel aren’t counted/],
+  ['daily use in the stock unit', { mean_daily_fuel_l: 4686 }, '4.7 m³'],
   ['missing endurance', { endurance_days: null }, /Not enough data yet/],
   [
     'an overdue service',
@@ -71,4 +83,51 @@ it('offers a reload after a render error', async () => {
 
   expect(await screen.findByRole('button', { name: 'Reload' })).toBeOnTheScreen();
   consoleError.mockRestore();
+});
+
+it('opens the Alerts tab from the count of open alerts', async () => {
+  renderDashboard({ open_alert_count: 1 });
+
+  await pressControl('1 open alert');
+
+  expect(await screen.findByRole('tab', { name: 'Alerts', selected: true })).toBeOnTheScreen();
+});
+
+describe('set-up steps', () => {
+  it('opens the form for a second tank', async () => {
+    renderDashboard({ last_seen: null });
+
+    await pressControl(/1 tank · add another/);
+
+    expect(await screen.findByRole('button', { name: 'Save tank' })).toBeOnTheScreen();
+  });
+
+  it('asks for a device before a reading', async () => {
+    renderDashboard({ last_seen: null, has_active_device: false });
+
+    await pressControl(/Send a reading/);
+
+    expect(await screen.findByRole('button', { name: 'Create device key' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['the address for readings', /^http.+\/ingest$/],
+    ['what the sample request stores', /half full/],
+  ])('shows %s once a device is registered', async (_description, expectedText) => {
+    renderDashboard({ last_seen: null });
+
+    await pressControl(/Send a reading/);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+it('hides the screen from screen readers while its menu is open', async () => {
+  renderDashboard();
+  const fuelLabel = await screen.findByText('Fuel on board');
+
+  await pressControl('Vessel menu');
+  await screen.findByText('Edit vessel');
+
+  expect(isHiddenFromAccessibility(fuelLabel)).toBe(true);
 });

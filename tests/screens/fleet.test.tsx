@@ -80,3 +80,23 @@ it('stops polling while another screen is open', async () => {
 
   expect(api.listRequests('getFleet')).toHaveLength(requestCount);
 });
+
+it("marks an offline vessel's speed as its last", async () => {
+  api.responses.getFleet = buildFleet([buildVessel({ status: 'offline' })]);
+
+  renderApp();
+
+  expect(await screen.findByText('Last 9.4 kn')).toBeOnTheScreen();
+});
+
+it.each([
+  ['owner', 'Set up tanks and sensors'],
+  ['viewer', 'No readings yet'],
+])('shows the %s of a new vessel "%s"', async (role, expectedText) => {
+  api.responses.getAccount = buildAccount({ role });
+  api.responses.getFleet = buildFleet([buildVessel({ status: 'offline', last_seen: null })]);
+
+  renderApp();
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});

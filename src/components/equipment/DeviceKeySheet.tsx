@@ -8,6 +8,7 @@ import { CodeBlock } from '@/components/ui/CodeBlock';
 import { IconTile } from '@/components/ui/IconTile';
 import { Sheet } from '@/components/ui/Sheet';
 import { copyToClipboard } from '@/utils/clipboard';
+import { IngestAddress } from './IngestAddress';
 import { SampleRequestButton } from './SampleRequestButton';
 
 type DeviceKeySheetProps = {
@@ -36,6 +37,7 @@ export function DeviceKeySheet({
         icon={Copy}
         onPress={() => copyToClipboard(deviceKey, t('equipment.device.keyCopied'))}
       />
+      <IngestAddress />
       <SampleRequestButton vessel={vessel} serial={serial} deviceKey={deviceKey} />
       <Button label={t('common.done')} variant="plain" onPress={onClose} />
     </Sheet>

@@ -13,6 +13,7 @@ import { useApiMutation } from '@/hooks/query/useApiMutation';
 import { useDisclosure } from '@/hooks/ui/useDisclosure';
 import { useFormatter } from '@/hooks/ui/useFormatter';
 import { describeDeviceError, findCurrentError } from '@/utils/equipment/deviceErrors';
+import { IngestAddress } from './IngestAddress';
 import { SampleRequestButton } from './SampleRequestButton';
 
 type DeviceSheetProps = {
@@ -68,6 +69,7 @@ export function DeviceSheet({ vessel, device, onClose }: DeviceSheetProps): Reac
       )}
       {!device.revoked && (
         <>
+          <IngestAddress />
           <SampleRequestButton vessel={vessel} serial={serial} />
           <Button
             label={t('equipment.device.revoke')}

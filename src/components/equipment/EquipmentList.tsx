@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import Cog from 'lucide-react-native/icons/cog';
 import Cylinder from 'lucide-react-native/icons/cylinder';
 import type { ReactNode } from 'react';
@@ -11,14 +11,18 @@ import { useEquipment } from '@/hooks/fleet/useEquipment';
 import { useFormatter } from '@/hooks/ui/useFormatter';
 import { countDecimals, type Unit } from '@/utils/format/quantityFormat';
 import { DeviceRow } from './DeviceRow';
+import { DeviceSheet } from './DeviceSheet';
 import { EquipmentSection } from './EquipmentSection';
 
 type EquipmentListProps = { vessel: Schema<'Dashboard'> };
 
+/** The route parameter `sheet=device` opens the sheet of the first active device. */
 export function EquipmentList({ vessel }: EquipmentListProps): ReactNode {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatter();
+  const { sheet } = useLocalSearchParams<{ sheet?: string }>();
   const equipmentQuery = useEquipment(vessel.id);
+  const activeDevice = equipmentQuery.data?.devices.find((device) => !device.revoked);
   const formatAsEntered = (value: number, unit: Unit): string =>
     formatQuantity(value, unit, countDecimals(value)).text;
   const openForm = (path: string): void => router.push(`/vessels/${vessel.id}/${path}`);
@@ -75,6 +79,13 @@ export function EquipmentList({ vessel }: EquipmentListProps): ReactNode {
               <DeviceRow key={device.id} vessel={vessel} device={device} />
             ))}
           </EquipmentSection>
+          {sheet === 'device' && activeDevice && (
+            <DeviceSheet
+              vessel={vessel}
+              device={activeDevice}
+              onClose={() => router.setParams({ sheet: undefined })}
+            />
+          )}
         </ScrollContent>
       )}
     </QueryContent>

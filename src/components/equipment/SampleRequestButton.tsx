@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Schema } from '@/api/types';
 import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
 import { useServices } from '@/services/services';
 import { copyToClipboard } from '@/utils/clipboard';
 import { buildSampleRequest } from '@/utils/equipment/sampleRequest';
@@ -28,10 +30,15 @@ export function SampleRequestButton({
   }
 
   return (
-    <Button
-      label={t('equipment.device.copySample')}
-      variant="secondary"
-      onPress={copySampleRequest}
-    />
+    <View className="gap-1.5">
+      <Button
+        label={t('equipment.device.copySample')}
+        variant="secondary"
+        onPress={copySampleRequest}
+      />
+      <Text variant="caption" color="muted">
+        {t('equipment.device.sampleWarning')}
+      </Text>
+    </View>
   );
 }

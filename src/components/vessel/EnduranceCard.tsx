@@ -5,19 +5,24 @@ import { Figure } from '@/components/ui/Figure';
 import { FigureGrid } from '@/components/ui/FigureGrid';
 import { InsightCard } from '@/components/ui/InsightCard';
 import { useFormatter } from '@/hooks/ui/useFormatter';
+import { LITRES_PER_M3 } from '@/utils/format/quantityFormat';
 
 type EnduranceCardProps = { vessel: Schema<'Dashboard'> };
 
 export function EnduranceCard({ vessel }: EnduranceCardProps): ReactNode {
   const { t } = useTranslation();
-  const { formatRemainingDays, formatQuantity } = useFormatter();
+  const { formatRemainingDays, formatStock } = useFormatter();
   const cardProps = { title: t('vessel.endurance.title'), method: t('vessel.endurance.method') };
 
-  if (vessel.endurance_days === null || vessel.days_to_low_level === null) {
+  if (
+    vessel.endurance_days === null ||
+    vessel.days_to_low_level === null ||
+    vessel.mean_daily_fuel_l === null
+  ) {
     return <InsightCard {...cardProps} conclusion={t('vessel.endurance.notEnoughData')} />;
   }
 
-  const endurance = formatRemainingDays(vessel.endurance_days);
+  const dailyUseM3 = vessel.mean_daily_fuel_l / LITRES_PER_M3;
   const timeToLowLevel = vessel.is_fuel_low
     ? { value: t('vessel.endurance.reached'), unit: '' }
     : formatRemainingDays(vessel.days_to_low_level);
@@ -27,7 +32,6 @@ export function EnduranceCard({ vessel }: EnduranceCardProps): ReactNode {
       conclusion={t('vessel.endurance.conclusion', { count: Math.floor(vessel.endurance_days) })}
     >
       <FigureGrid>
-        <Figure label={t('vessel.endurance.toEmpty')} quantity={endurance} />
         <Figure
           label={t('vessel.endurance.toLowLevel')}
           quantity={timeToLowLevel}
@@ -35,7 +39,7 @@ export function EnduranceCard({ vessel }: EnduranceCardProps): ReactNode {
         />
         <Figure
           label={t('vessel.endurance.dailyUse')}
-          quantity={formatQuantity(vessel.mean_daily_fuel_l, 'l')}
+          quantity={formatStock(dailyUseM3, vessel.density_kg_m3, dailyUseM3 < 1 ? 3 : 1)}
         />
       </FigureGrid>
     </InsightCard>

@@ -10,13 +10,15 @@ import { SCREEN_GUTTER } from '@/theme/tokens';
 import { TankGauge } from './TankGauge';
 
 const MIN_GAUGE_WIDTH = 80;
+const MIN_COLUMN_COUNT = 2;
 
 type FuelCardProps = { vessel: Schema<'Dashboard'> };
 
 /** Spreads the gauges evenly over the fewest rows: 6 tanks give 3 + 3 instead of 4 + 2. */
 function countGaugeColumns(tankCount: number, availableWidth: number): number {
-  const maxColumnCount = Math.max(2, Math.floor(availableWidth / MIN_GAUGE_WIDTH));
-  return Math.ceil(tankCount / Math.ceil(tankCount / maxColumnCount));
+  const maxColumnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(availableWidth / MIN_GAUGE_WIDTH));
+  const rowCount = Math.ceil(tankCount / maxColumnCount);
+  return Math.max(MIN_COLUMN_COUNT, Math.ceil(tankCount / rowCount));
 }
 
 export function FuelCard({ vessel }: FuelCardProps): ReactNode {

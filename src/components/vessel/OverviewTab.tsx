@@ -8,6 +8,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Section } from '@/components/ui/Section';
 import type { RefreshHandler } from '@/hooks/ui/useRefreshControl';
+import { countHoursToService } from '@/utils/maintenance/serviceSchedule';
 import { EnduranceCard } from './EnduranceCard';
 import { EngineRow } from './EngineRow';
 import { FuelCard } from './FuelCard';
@@ -20,13 +21,10 @@ type OverviewTabProps = { vessel: Schema<'Dashboard'>; onRefresh: RefreshHandler
 export function OverviewTab({ vessel, onRefresh }: OverviewTabProps): ReactNode {
   const { t } = useTranslation();
 
-  function describeServiceDue({
-    name,
-    hours_to_service: hoursToService,
-  }: Schema<'EngineGauge'>): string {
-    const hours = Math.round(hoursToService ?? 0);
+  function describeServiceDue(engine: Schema<'EngineGauge'>): string {
+    const hours = countHoursToService(engine);
     return t(hours < 0 ? 'vessel.serviceOverdue' : 'vessel.serviceDue', {
-      name,
+      name: engine.name,
       count: Math.abs(hours),
     });
   }
@@ -61,7 +59,7 @@ export function OverviewTab({ vessel, onRefresh }: OverviewTabProps): ReactNode 
             tone="warning"
             icon={Wrench}
             message={describeServiceDue(engine)}
-            onPress={() => router.setParams({ tab: 'maintenance' })}
+            onPress={() => router.setParams({ tab: 'maintenance', section: 'service' })}
           />
         ))}
       {vessel.tanks.length > 0 && <EnduranceCard vessel={vessel} />}

@@ -19,10 +19,34 @@ export function SetupCard({ vessel }: SetupCardProps): ReactNode {
   const { t } = useTranslation();
   const { canManage } = usePermissions();
   const steps = [
-    { name: 'tank', screen: 'tank', icon: Cylinder, isDone: vessel.tanks.length > 0 },
-    { name: 'engine', screen: 'engine', icon: Cog, isDone: vessel.engines.length > 0 },
-    { name: 'device', screen: 'device', icon: Router, isDone: vessel.has_active_device },
-    { name: 'reading', screen: 'equipment', icon: RadioTower, isDone: false },
+    {
+      name: 'tank',
+      icon: Cylinder,
+      path: 'tank',
+      isDone: vessel.tanks.length > 0,
+      doneText: t('vessel.setup.tank.added', { count: vessel.tanks.length }),
+    },
+    {
+      name: 'engine',
+      icon: Cog,
+      path: 'engine',
+      isDone: vessel.engines.length > 0,
+      doneText: t('vessel.setup.engine.added', { count: vessel.engines.length }),
+    },
+    {
+      name: 'device',
+      icon: Router,
+      path: vessel.has_active_device ? 'equipment' : 'device',
+      isDone: vessel.has_active_device,
+      doneText: t('vessel.setup.done'),
+    },
+    {
+      name: 'reading',
+      icon: RadioTower,
+      path: vessel.has_active_device ? 'equipment?sheet=device' : 'device',
+      isDone: false,
+      doneText: t('vessel.setup.done'),
+    },
   ] as const;
 
   return (
@@ -31,19 +55,15 @@ export function SetupCard({ vessel }: SetupCardProps): ReactNode {
       footnote={canManage ? undefined : t('vessel.setup.ownerOnly')}
     >
       <RowGroup>
-        {steps.map(({ name, screen, icon, isDone }) => (
+        {steps.map(({ name, icon, path, isDone, doneText }) => (
           <Row
             key={name}
             icon={isDone ? Check : icon}
             tone={isDone ? 'success' : 'accent'}
             title={t(`vessel.setup.${name}.title`)}
-            subtitle={t(isDone ? 'vessel.setup.done' : `vessel.setup.${name}.hint`)}
+            subtitle={isDone ? doneText : t(`vessel.setup.${name}.hint`)}
             requiresConnection
-            onPress={
-              canManage
-                ? () => router.push(`/vessels/${vessel.id}/${isDone ? 'equipment' : screen}`)
-                : undefined
-            }
+            onPress={canManage ? () => router.push(`/vessels/${vessel.id}/${path}`) : undefined}
           />
         ))}
       </RowGroup>

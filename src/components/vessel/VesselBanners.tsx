@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Fuel from 'lucide-react-native/icons/fuel';
 import type { ReactNode } from 'react';
@@ -17,7 +18,15 @@ export function VesselBanners({ vessel }: VesselBannersProps): ReactNode {
   return (
     <>
       {vessel.status !== 'online' && vessel.last_seen !== null && (
-        <StaleBanner lastSeen={vessel.last_seen} />
+        <StaleBanner status={vessel.status} lastSeen={vessel.last_seen} />
+      )}
+      {vessel.open_alert_count > 0 && (
+        <Banner
+          tone="danger"
+          icon={Bell}
+          message={t('fleet.openAlerts', { count: vessel.open_alert_count })}
+          onPress={() => router.setParams({ tab: 'alerts' })}
+        />
       )}
       {vessel.is_receiving_backlog && (
         <Banner tone="accent" icon={CloudDownload} message={t('vessel.receivingBacklog')} />

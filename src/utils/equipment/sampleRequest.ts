@@ -13,6 +13,10 @@ type SampleRequestInput = {
 const EXAMPLE_POSITION = { lat: -6.104, lon: 106.88, sog_kn: 9.4, cog_deg: 271 };
 const AMBIENT_TEMP_C = 30;
 
+export function getIngestUrl(apiBaseUrl: string): string {
+  return `${apiBaseUrl}/ingest`;
+}
+
 /**
  * Builds a curl command that posts one record with the vessel's real ids. The server stores that
  * record, so it repeats the current values where there are any. An invented position would add
@@ -50,7 +54,7 @@ export function buildSampleRequest({
 
   const record = JSON.stringify({ serial, ts: now.toISOString(), readings }, null, 2);
   return [
-    `curl -i ${quoteForShell(`${apiBaseUrl}/ingest`)} \\`,
+    `curl -i ${quoteForShell(getIngestUrl(apiBaseUrl))} \\`,
     `  -H 'X-Device-Key: ${deviceKey}' \\`,
     `  -H 'Content-Type: application/json' \\`,
     `  -d ${quoteForShell(record)}`,
