@@ -21,7 +21,7 @@ describe('selection', () => {
     await emitMapCallback('onMarkerPress', 'vessel-2');
 
     expect(screen.getByLabelText('Kestrel Bay')).toHaveTextContent(
-      /03°00.0′ S 105°00.0′ E09:41 · \d+ s agoSpeed6.1 kn/,
+      /03°00.0′ S 105°00.0′ EToday 09:41 · \d+ s agoSpeed6.1 kn/,
     );
   });
 
@@ -45,6 +45,15 @@ describe('selection', () => {
     await pressControl('Tirta Jaya', 'radio');
 
     expect(screen.getByText('No position yet')).toBeOnTheScreen();
+  });
+
+  it("opens the vessel from the sheet's title", async () => {
+    await openMap();
+    await pressControl('Kestrel Bay', 'radio');
+
+    await pressControl('Kestrel Bay', 'link');
+
+    expect(await screen.findByText('Fuel on board')).toBeOnTheScreen();
   });
 
   it('closes the sheet when its vessel is deleted', async () => {

@@ -54,7 +54,7 @@ export function MapControls({
         />
         {status}
       </View>
-      <View className={clsx('mr-4 gap-2', fitsSingleRow && 'flex-row')}>
+      <View className={clsx('ml-2 mr-4 gap-2', fitsSingleRow && 'flex-row')}>
         <IconButton icon={List} label={t('map.showList')} onPress={onListPress} />
         <IconButton icon={Maximize} label={fitLabel} onPress={onFitPress} />
       </View>

@@ -1,5 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useFocusEffect } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,8 +8,10 @@ import { BackHandler, useWindowDimensions, View, type LayoutChangeEvent } from '
 import type { Schema } from '@/api/types';
 import { StatusBadge } from '@/components/fleet/StatusBadge';
 import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import type { TrackState } from '@/hooks/map/useTrack';
 import { useBottomInset } from '@/hooks/ui/useBottomInset';
 import { useColors } from '@/theme/ThemeContext';
@@ -75,10 +78,17 @@ export function PositionSheet({
           <View>
             <View className="h-1 w-10 self-center rounded-full bg-border" />
             <View className="-mr-3 flex-row items-center">
-              <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1 py-1.5">
-                <Text role="heading" variant="title" numberOfLines={2} className="shrink">
-                  {vessel.name}
-                </Text>
+              <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+                <Touchable
+                  role="link"
+                  onPress={() => openVessel(vessel.id)}
+                  className="min-h-11 shrink flex-row items-center gap-0.5"
+                >
+                  <Text variant="title" numberOfLines={2} className="shrink">
+                    {vessel.name}
+                  </Text>
+                  <Icon icon={ChevronRight} />
+                </Touchable>
                 <StatusBadge vessel={vessel} />
               </View>
               <IconButton icon={X} variant="muted" label={t('common.close')} onPress={onClose} />

@@ -12,14 +12,14 @@ type PositionTimeProps = { vessel: Schema<'VesselSummary'> };
 /** The time and age of the vessel's position, or what it takes to get one. */
 export function PositionTime({ vessel }: PositionTimeProps): ReactNode {
   const { t } = useTranslation();
-  const { formatInstant, formatAge } = useFormatter();
+  const { formatDayAndTime, formatAge } = useFormatter();
   const nowMs = useCurrentTime(MS_PER_SECOND);
   const ts = vessel.position?.ts;
 
   return (
     <Text variant="caption" color={ts && isPositionOutdated(vessel) ? 'warning' : 'muted'}>
       {ts
-        ? t('map.positionTime', { time: formatInstant(ts), age: formatAge(ts, nowMs) })
+        ? t('map.positionTime', { time: formatDayAndTime(ts), age: formatAge(ts, nowMs) })
         : t('map.noPosition.hint')}
     </Text>
   );
