@@ -13,7 +13,7 @@ const BAR_WIDTH_RATIO = 0.68;
 const MAX_BAR_WIDTH = 44;
 
 export type Bar = {
-  /** Null is shaded as missing. */
+  /** Null is shaded as missing, except before the first value. */
   value: number | null;
   appearance: BarAppearance;
   hasWarning?: boolean;
@@ -47,6 +47,11 @@ export function BarChart({
   const columnWidth = (width - PLOT_RIGHT_MARGIN - valueAxis.plotLeft) / bars.length;
   const getLeftX = (index: number): number => valueAxis.plotLeft + index * columnWidth;
   const getCenterX = (index: number): number => getLeftX(index) + columnWidth / 2;
+  const firstValueIndex = bars.findIndex(({ value }) => value !== null);
+  const gaps = findIndexRanges(
+    bars,
+    ({ value }, index) => value === null && index > firstValueIndex,
+  );
 
   function renderCursor(touchedX: number): ReactNode {
     const touchedIndex = minIndex(bars, (_bar, index) => Math.abs(getCenterX(index) - touchedX));
@@ -73,7 +78,7 @@ export function BarChart({
       renderCursor={renderCursor}
       onWidthChange={setWidth}
     >
-      {findIndexRanges(bars, ({ value }) => value === null).map(({ startIndex, endIndex }) => (
+      {gaps.map(({ startIndex, endIndex }) => (
         <GapBand key={startIndex} left={getLeftX(startIndex)} right={getLeftX(endIndex)} />
       ))}
       {bars.map(

@@ -7,11 +7,14 @@ import { buildSeriesPaths, hasValue, type SeriesPoint } from '@/utils/charts/ser
 import { PLOT_BOTTOM, type LinearScale } from './chartLayout';
 
 const DENSE_POINT_COUNT = 120;
+const WIDE_STROKE_RATIO = 2;
 
 export type Series = {
   color: FillColor;
   appearance: 'area' | 'line' | 'dashed';
   points: SeriesPoint[];
+  /** Keeps the line visible under a later series with the same values. */
+  isWide?: boolean;
 };
 
 type SeriesPathProps = { series: Series; timeScale: LinearScale; valueScale: LinearScale };
@@ -24,6 +27,7 @@ export function SeriesPath({ series, timeScale, valueScale }: SeriesPathProps): 
     valueScale,
     bottom: PLOT_BOTTOM,
   });
+  const strokeWidth = series.points.length > DENSE_POINT_COUNT ? 1.5 : 2;
   // A point without a neighbour has no line segment to show it.
   const isolatedPoints = findIndexRanges(series.points, hasValue)
     .filter(({ startIndex, endIndex }) => endIndex - startIndex === 1)
@@ -42,7 +46,7 @@ export function SeriesPath({ series, timeScale, valueScale }: SeriesPathProps): 
         d={linePath}
         fill="none"
         stroke={color}
-        strokeWidth={series.points.length > DENSE_POINT_COUNT ? 1.5 : 2}
+        strokeWidth={series.isWide ? strokeWidth * WIDE_STROKE_RATIO : strokeWidth}
         strokeLinejoin="round"
         strokeLinecap="round"
         strokeDasharray={series.appearance === 'dashed' ? '4 5' : undefined}

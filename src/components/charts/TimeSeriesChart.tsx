@@ -13,6 +13,7 @@ import { createValueAxis, PLOT_RIGHT_MARGIN } from './chartLayout';
 import { GapBand } from './GapBand';
 import { ReferenceLine } from './ReferenceLine';
 import { SeriesPath, type Series } from './SeriesPath';
+import { TimeMarker } from './TimeMarker';
 
 const TIME_TICK_COUNT = 5;
 
@@ -26,6 +27,7 @@ type TimeSeriesChartProps = TimeSpan & {
   baseline?: number;
   gaps?: TimeSpan[];
   referenceLine?: { value: number; label: string };
+  timeMarker?: { timestampMs: number; label: string };
   warningMarkers?: { timestampMs: number; value: number }[];
 };
 
@@ -38,6 +40,7 @@ export function TimeSeriesChart({
   baseline,
   gaps = [],
   referenceLine,
+  timeMarker,
   warningMarkers = [],
 }: TimeSeriesChartProps): ReactNode {
   const { t } = useTranslation();
@@ -107,6 +110,13 @@ export function TimeSeriesChart({
           right={plotRight}
           y={valueScale(referenceLine.value)}
           label={referenceLine.label}
+        />
+      )}
+      {timeMarker && (
+        <TimeMarker
+          x={timeScale(timeMarker.timestampMs)}
+          chartWidth={width}
+          label={timeMarker.label}
         />
       )}
       {warningMarkers.map(({ timestampMs, value }, index) => (

@@ -8,6 +8,8 @@ export const PLOT_BOTTOM = CHART_HEIGHT - 24;
 /** Leaves room for a marker on the last point. */
 export const PLOT_RIGHT_MARGIN = 5;
 export const AXIS_FONT_SIZE = 11;
+export const LINE_LABEL_HEIGHT = 14;
+export const LINE_LABEL_GAP = 2;
 
 const VALUE_TICK_COUNT = 4;
 const AXIS_CHARACTER_WIDTH = 6.6;
@@ -43,6 +45,12 @@ export function createValueAxis(
 
 export function estimateLabelWidth(label: string): number {
   return label.length * AXIS_CHARACTER_WIDTH;
+}
+
+/** Returns the top of a horizontal line's label: above `lineY`, or below it when that does not fit. */
+export function getLineLabelTop(lineY: number): number {
+  const topAboveLine = lineY - LINE_LABEL_GAP - LINE_LABEL_HEIGHT;
+  return topAboveLine >= 0 ? topAboveLine : lineY + LINE_LABEL_GAP;
 }
 
 /**
