@@ -49,5 +49,5 @@ test('a loss raises an alert, and a transfer explains it', async ({ page, compan
   await getButton(page, 'Save transfer').click();
 
   await expect(getVisibleText(page, 'Loss explained')).toBeVisible();
-  await expect(getVisibleText(page, '5.0 m³ to Work barge')).toBeVisible();
+  await expect(getVisibleText(page, '5.00 m³ to Work barge')).toBeVisible();
 });

@@ -126,7 +126,7 @@ test('fuel loss', async ({ page, context, company, openApp }) => {
   const path = `/fuel-losses/${(await waitForLossAlert(company, vessel)).ref_id}`;
   await captureLoadStates(page, () => openApp(path), '**/fuel-losses/*', 'loss');
   await openApp(path, await company.addColleague('viewer'));
-  await captureFrom(page, 'What explains it', 'loss-viewer');
+  await captureFrom(page, 'What happened', 'loss-viewer');
 
   await openApp(path);
   await getButton(page, 'Acknowledge').waitFor();
@@ -143,7 +143,7 @@ test('fuel loss', async ({ page, context, company, openApp }) => {
   await fillFields(page, { 'Given to': 'Work barge', Quantity: '3' });
   await getButton(page, 'Save transfer').click();
   await getVisibleText(page, 'only part of the drop').waitFor();
-  await captureFrom(page, 'What explains it', 'loss-partly-explained');
+  await captureFrom(page, 'What happened', 'loss-partly-explained');
 
   await recordTransfer(company, vessel, [2, 2.75, 3.25], 'Crew boat');
   await getButton(page, 'Acknowledge').click();

@@ -11,7 +11,8 @@ function renderLoss(overrides = {}) {
 }
 
 it.each([
-  ['the position', {}, /06°06.2′\sS/],
+  ['the position', {}, '06°06.2′ S 106°52.8′ E'],
+  ["the balance's decimals", { outflow_m3: 5.184 }, '5.18 m³'],
   ['that the loss continues', { is_ongoing: true }, 'Still falling'],
   ['that a transfer explains a part', { transferred_m3: 3, unexplained_m3: 2 }, /only part/],
   [
@@ -38,6 +39,6 @@ it('offers a viewer no action', async () => {
 
   renderLoss();
 
-  await screen.findByText('What explains it');
+  await screen.findByText('What happened');
   expect(screen.queryByRole('button', { name: /Acknowledge|transfer/ })).not.toBeOnTheScreen();
 });

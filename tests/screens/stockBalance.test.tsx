@@ -23,6 +23,21 @@ it('states a shortfall in the chosen unit', async () => {
   ).toBeOnTheScreen();
 });
 
+it('names the density behind its tonnes', async () => {
+  useSettingsStore.setState({ stockUnit: 't' });
+
+  renderBalance();
+
+  expect(await screen.findByText(/Tonnes at the vessel’s 860\skg\/m³/)).toBeOnTheScreen();
+});
+
+it('has no unexplained row when the balance is unknown', async () => {
+  renderBalance({ status: 'unknown', opening_m3: null, unexplained_m3: null });
+
+  await screen.findByText('150.00 m³');
+  expect(screen.queryByText('Unexplained')).not.toBeOnTheScreen();
+});
+
 it.each([
   ['missing_opening_level', null, 'There are no tank levels for the start of this period.'],
   ['missing_closing_level', '1 Port', '1 Port has no closing level for this period.'],
@@ -41,7 +56,7 @@ it.each([
 it("opens a loss of the report's period", async () => {
   renderBalance({ losses: [{ id: 'loss-1', started_at: FIXTURE_TIME, unexplained_m3: 5 }] });
 
-  await pressControl(/Unexplained loss of 5.0/);
+  await pressControl(/Unexplained loss of 5.00/);
 
   expect((await waitForRequest('getFuelLoss')).params).toEqual({ id: 'loss-1' });
 });

@@ -8,6 +8,7 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useFormatter } from '@/hooks/ui/useFormatter';
 import { openVessel } from '@/utils/navigation';
+import { BALANCE_DECIMALS } from '@/utils/reports/stockWaterfall';
 
 const MAX_LISTED_COUNT = 3;
 
@@ -30,7 +31,7 @@ export function BalanceLossLinks({ vessel, losses }: BalanceLossLinksProps): Rea
             icon={DropletOff}
             tone="danger"
             title={t('accounting.balance.loss', {
-              amount: formatStock(loss.unexplained_m3, vessel.density_kg_m3).text,
+              amount: formatStock(loss.unexplained_m3, vessel.density_kg_m3, BALANCE_DECIMALS).text,
             })}
             subtitle={formatDayAndTime(loss.started_at)}
             onPress={() => router.push(`/fuel-losses/${loss.id}`)}

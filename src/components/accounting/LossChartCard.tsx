@@ -7,6 +7,7 @@ import { TimeSeriesChart } from '@/components/charts/TimeSeriesChart';
 import { Card } from '@/components/ui/Card';
 import { useFormatter } from '@/hooks/ui/useFormatter';
 import { plotLevelCurve } from '@/utils/charts/levelCurve';
+import { BALANCE_DECIMALS } from '@/utils/reports/stockWaterfall';
 
 type LossChartCardProps = { loss: Schema<'FuelLoss'> };
 
@@ -34,10 +35,10 @@ export function LossChartCard({ loss }: LossChartCardProps): ReactNode {
           { color: 'series2', appearance: 'dashed', points: plotStock('expected_m3').points },
           { color: 'accent', appearance: 'area', points: measured.points },
         ]}
-        formatValue={(value) => formatQuantity(value, stockUnit).text}
+        formatValue={(value) => formatQuantity(value, stockUnit, BALANCE_DECIMALS).text}
         summary={t('accounting.loss.chartSummary', {
-          measured: formatStock(lastPoint.measured_m3, densityKgM3).text,
-          expected: formatStock(lastPoint.expected_m3, densityKgM3).text,
+          measured: formatStock(lastPoint.measured_m3, densityKgM3, BALANCE_DECIMALS).text,
+          expected: formatStock(lastPoint.expected_m3, densityKgM3, BALANCE_DECIMALS).text,
         })}
       />
       <ChartLegend

@@ -9,6 +9,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { usePermissions } from '@/hooks/account/usePermissions';
 import { useFormatter } from '@/hooks/ui/useFormatter';
+import { BALANCE_DECIMALS } from '@/utils/reports/stockWaterfall';
 
 type LossExplanationCardProps = { loss: Schema<'FuelLoss'> };
 
@@ -23,7 +24,7 @@ export function LossExplanationCard({ loss }: LossExplanationCardProps): ReactNo
   const { canOperate } = usePermissions();
   const conclusion = getConclusion(loss);
   const formatVolume = (volumeM3: number): string =>
-    formatStock(volumeM3, loss.alert.density_kg_m3).text;
+    formatStock(volumeM3, loss.alert.density_kg_m3, BALANCE_DECIMALS).text;
 
   return (
     <InsightCard

@@ -8,6 +8,7 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { useFormatter } from '@/hooks/ui/useFormatter';
+import { BALANCE_DECIMALS } from '@/utils/reports/stockWaterfall';
 import { formatTimeSpan } from '@/utils/time/timeSpan';
 
 type LossRecordsProps = { loss: Schema<'FuelLoss'> };
@@ -26,7 +27,11 @@ export function LossRecords({ loss }: LossRecordsProps): ReactNode {
             key={transfer.id}
             icon={ArrowRightFromLine}
             title={t('accounting.loss.transfer', {
-              amount: formatter.formatStock(transfer.volume_m3, loss.alert.density_kg_m3).text,
+              amount: formatter.formatStock(
+                transfer.volume_m3,
+                loss.alert.density_kg_m3,
+                BALANCE_DECIMALS,
+              ).text,
               recipient: transfer.recipient,
             })}
             subtitle={formatTimeSpan(transfer, formatter)}

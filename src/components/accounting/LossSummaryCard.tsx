@@ -8,17 +8,17 @@ import { AlertAcknowledgement } from '@/components/alerts/AlertAcknowledgement';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Figure } from '@/components/ui/Figure';
-import { FigureGrid } from '@/components/ui/FigureGrid';
 import { Text } from '@/components/ui/Text';
 import { useAcknowledgeAlert } from '@/hooks/alerts/useAcknowledgeAlert';
 import { useFormatter } from '@/hooks/ui/useFormatter';
 import { MISSING_VALUE } from '@/utils/format/quantityFormat';
+import { BALANCE_DECIMALS } from '@/utils/reports/stockWaterfall';
 
 type LossSummaryCardProps = { loss: Schema<'FuelLoss'> };
 
 export function LossSummaryCard({ loss }: LossSummaryCardProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDay, formatLatitude, formatLongitude, formatStock, formatTime } = useFormatter();
+  const { formatCoordinate, formatDay, formatStock, formatTime } = useFormatter();
   const acknowledgeAlert = useAcknowledgeAlert();
   const { alert, lat, lon } = loss;
   const headline = loss.is_explained
@@ -38,7 +38,7 @@ export function LossSummaryCard({ loss }: LossSummaryCardProps): ReactNode {
       <View className="flex-row flex-wrap items-start justify-between gap-2">
         <Figure
           label={headline.label}
-          quantity={formatStock(headline.volumeM3, alert.density_kg_m3)}
+          quantity={formatStock(headline.volumeM3, alert.density_kg_m3, BALANCE_DECIMALS)}
           variant="display"
           color={headline.color}
         />
@@ -49,26 +49,25 @@ export function LossSummaryCard({ loss }: LossSummaryCardProps): ReactNode {
           <Badge tone="danger" icon={TrendingDown} label={t('accounting.loss.status.ongoing')} />
         )}
       </View>
-      <FigureGrid minColumnWidth={84}>
+      <View className="flex-row gap-2">
         {(['started', 'ended'] as const).map((boundary) => (
-          <Figure
-            key={boundary}
-            label={t(`accounting.loss.${boundary}`)}
-            quantity={{ value: formatTime(loss[`${boundary}_at`]), unit: '' }}
-          >
-            <Text variant="caption" color="muted">
-              {formatDay(loss[`${boundary}_at`])}
-            </Text>
-          </Figure>
+          <View key={boundary} className="flex-1">
+            <Figure
+              label={t(`accounting.loss.${boundary}`)}
+              quantity={{ value: formatTime(loss[`${boundary}_at`]), unit: '' }}
+            >
+              <Text variant="caption" color="muted">
+                {formatDay(loss[`${boundary}_at`])}
+              </Text>
+            </Figure>
+          </View>
         ))}
-        <Figure label={t('vessel.position')}>
-          <Text variant="captionStrong" isNumeric className="pt-1">
-            {lat === null || lon === null
-              ? MISSING_VALUE
-              : `${formatLatitude(lat)}\n${formatLongitude(lon)}`}
-          </Text>
-        </Figure>
-      </FigureGrid>
+      </View>
+      <Figure label={t('vessel.position')}>
+        <Text variant="label" isNumeric>
+          {lat === null || lon === null ? MISSING_VALUE : formatCoordinate({ lat, lon })}
+        </Text>
+      </Figure>
       <AlertAcknowledgement alert={alert} onAcknowledge={acknowledgeAlert} />
     </Card>
   );

@@ -5,9 +5,11 @@ import { Badge } from '@/components/ui/Badge';
 import { InsightCard } from '@/components/ui/InsightCard';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/ui/useFormatter';
+import { countDecimals } from '@/utils/format/quantityFormat';
 import { formatCoverage } from '@/utils/reports/coverage';
 import { BALANCE_DECIMALS, buildWaterfall } from '@/utils/reports/stockWaterfall';
 import { BalanceLossLinks } from './BalanceLossLinks';
+import { StockRows } from './StockRows';
 import { StockWaterfall } from './StockWaterfall';
 
 const STATUS_TONES = {
@@ -26,6 +28,7 @@ export function StockBalanceCard({ vessel, report }: StockBalanceCardProps): Rea
   const { stock_balance: balance } = report;
   const { status, reason } = balance;
   const steps = buildWaterfall(balance, (volumeM3) => convertStock(volumeM3, vessel.density_kg_m3));
+  const hasStock = balance.opening_m3 !== null || balance.closing_m3 !== null;
 
   function describeResult(): string {
     if (status === 'unknown') {
@@ -52,6 +55,12 @@ export function StockBalanceCard({ vessel, report }: StockBalanceCardProps): Rea
     report.summary.is_in_progress &&
       balance.closing_m3 !== null &&
       t('accounting.balance.closingAt', { time: formatInstant(balance.closing_at) }),
+    stockUnit === 't' &&
+      hasStock &&
+      t('accounting.balance.density', {
+        density: formatQuantity(vessel.density_kg_m3, 'kgm3', countDecimals(vessel.density_kg_m3))
+          .text,
+      }),
   ].filter(Boolean);
 
   return (
@@ -63,9 +72,8 @@ export function StockBalanceCard({ vessel, report }: StockBalanceCardProps): Rea
       conclusion={describeResult()}
       method={t('accounting.balance.method')}
     >
-      {steps.some((step) => step.levels) && (
-        <StockWaterfall steps={steps} tone={STATUS_TONES[status]} />
-      )}
+      {status === 'unknown' && hasStock && <StockRows steps={steps} />}
+      {status !== 'unknown' && <StockWaterfall steps={steps} tone={STATUS_TONES[status]} />}
       {notes.length > 0 && (
         <Text variant="caption" color="muted">
           {notes.join(' ')}

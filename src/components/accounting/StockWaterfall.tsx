@@ -8,8 +8,8 @@ import { useFormatter } from '@/hooks/ui/useFormatter';
 import type { Tone } from '@/theme/tokens';
 import { countDecimals } from '@/utils/format/quantityFormat';
 import {
-  BALANCE_DECIMALS,
   createWaterfallScale,
+  formatStepAmount,
   isStockStep,
   type WaterfallStep,
 } from '@/utils/reports/stockWaterfall';
@@ -37,17 +37,12 @@ type StockWaterfallProps = {
 
 export function StockWaterfall({ steps, tone }: StockWaterfallProps): ReactNode {
   const { t } = useTranslation();
-  const { formatNumber, formatQuantity, stockUnit } = useFormatter();
+  const formatter = useFormatter();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_ROW_FONT_SCALE);
   const scale = createWaterfallScale(steps);
 
-  function formatAmount(step: WaterfallStep): string {
-    const sign = !isStockStep(step) && (step.amount ?? 0) > 0 ? '+' : '';
-    return sign + formatQuantity(step.amount, stockUnit, BALANCE_DECIMALS).text;
-  }
-
   const labelWidth = LABEL_WIDTH * fontScale;
-  const characterCount = Math.max(...steps.map((step) => formatAmount(step).length));
+  const characterCount = Math.max(...steps.map((step) => formatStepAmount(step, formatter).length));
   const amountWidth = (characterCount + 1) * AMOUNT_CHARACTER_WIDTH * fontScale;
 
   function renderRow(step: WaterfallStep): ReactNode {
@@ -78,7 +73,7 @@ export function StockWaterfall({ steps, tone }: StockWaterfallProps): ReactNode 
           />
         </View>
         <Text {...textProps} isNumeric className="text-right" style={{ minWidth: amountWidth }}>
-          {formatAmount(step)}
+          {formatStepAmount(step, formatter)}
         </Text>
       </View>
     );
@@ -94,7 +89,7 @@ export function StockWaterfall({ steps, tone }: StockWaterfallProps): ReactNode 
       >
         {scale.domain().map((level) => (
           <Text key={level} variant="micro" color="muted" allowFontScaling={false}>
-            {formatNumber(level, countDecimals(level))}
+            {formatter.formatNumber(level, countDecimals(level))}
           </Text>
         ))}
       </View>

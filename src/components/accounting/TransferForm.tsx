@@ -9,6 +9,7 @@ import { TimeSpanFields } from '@/components/forms/TimeSpanFields';
 import { Text } from '@/components/ui/Text';
 import { useTransferForm } from '@/hooks/accounting/useTransferForm';
 import { useFormatter } from '@/hooks/ui/useFormatter';
+import { BALANCE_DECIMALS } from '@/utils/reports/stockWaterfall';
 import { formatTimeZoneName } from '@/utils/time/timeZones';
 
 type TransferFormProps = {
@@ -24,7 +25,7 @@ export function TransferForm({ vessel, loss }: TransferFormProps): ReactNode {
   // The measured amount is a hint, not a default: copying it would explain any loss.
   const quantityHint = loss
     ? t('accounting.form.lossHint', {
-        amount: formatStock(loss.unexplained_m3, vessel.density_kg_m3).text,
+        amount: formatStock(loss.unexplained_m3, vessel.density_kg_m3, BALANCE_DECIMALS).text,
       })
     : t('accounting.form.quantityHint');
 

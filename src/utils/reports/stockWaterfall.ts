@@ -1,6 +1,7 @@
 import { extent } from 'd3-array';
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
 import type { Schema } from '@/api/types';
+import type { QuantityFormatter } from '@/utils/format/quantityFormat';
 
 export const BALANCE_DECIMALS = 2;
 
@@ -52,6 +53,15 @@ export function buildWaterfall(
 
 export function isStockStep({ name }: WaterfallStep): boolean {
   return name === 'opening' || name === 'closing';
+}
+
+/** A change has a sign, and a stock has none. */
+export function formatStepAmount(
+  step: WaterfallStep,
+  { formatQuantity, stockUnit }: QuantityFormatter,
+): string {
+  const sign = !isStockStep(step) && (step.amount ?? 0) > 0 ? '+' : '';
+  return sign + formatQuantity(step.amount, stockUnit, BALANCE_DECIMALS).text;
 }
 
 /** Maps a level to a percentage. It starts above 0 where a large stock would hide the changes. */
