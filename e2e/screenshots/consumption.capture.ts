@@ -34,6 +34,14 @@ test('consumption', async ({ page, context, company, openApp }) => {
   await captureScreen(page, 'consumption-offline');
 });
 
+test('consumption opened from an alert', async ({ page, company, openApp }) => {
+  const vessel = await addVoyagingVessel(company, { dayCount: 8 });
+  const at = getMinutesAgo(3000);
+  await openApp(`${vessel.path}?tab=consumption&engineId=${vessel.engine.id}&at=${at}`);
+  await getVisibleText(page, 'The line marks the alert').waitFor();
+  await captureScreen(page, 'consumption-alert');
+});
+
 test('consumption of six engines', async ({ page, company, openApp }) => {
   const names = [
     'Main port',

@@ -1,5 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { buildFleetReport, buildFleetReportItem } from '../../dev/api/fixtures/reports';
+import {
+  buildFleetReport,
+  buildFleetReportItem,
+  buildSummary,
+} from '../../dev/api/fixtures/reports';
 import { buildFleet, buildVessel } from '../../dev/api/fixtures/vessels';
 import { fillFields, pressControl, waitForRequest } from '../support/actions';
 import { api, renderApp } from '../support/renderApp';
@@ -32,6 +36,21 @@ it('renders only the highest consumers of 200 vessels', async () => {
 
   await screen.findByText('Tug 200');
   expect(screen.getAllByText(/^Tug/).length).toBeLessThan(30);
+});
+
+it("states the fleet's coverage when one vessel has a gap", async () => {
+  setFleetSize(2);
+  api.responses.getFleetReport = buildFleetReport({
+    totals: buildSummary({ is_in_progress: true, coverage_pct: 99.9 }),
+    items: [
+      buildFleetReportItem('Tug 1', { is_in_progress: true, coverage_pct: 99.8 }),
+      buildFleetReportItem('Tug 2', { is_in_progress: true, vessel_id: 'vessel-2' }),
+    ],
+  });
+
+  renderApp('/reports');
+
+  expect(await screen.findByRole('button', { name: '99.9% coverage' })).toBeOnTheScreen();
 });
 
 it('sorts by the chosen figure', async () => {

@@ -37,10 +37,22 @@ describe('figures', () => {
       /That period had 40% coverage/,
     ],
     ["a year's fuel in tonnes", { summary: buildSummary({ period: 'yearly' }) }, '45.0 t'],
+    [
+      "the litres of a year's operating modes",
+      { summary: buildSummary({ period: 'yearly' }) },
+      '52,310 L',
+    ],
   ])('state %s', async (_description, overrides, expectedText) => {
     renderReport(overrides);
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('state no coverage while only the next reading is missing', async () => {
+    renderReport({ summary: buildSummary({ is_in_progress: true, coverage_pct: 99.9 }) });
+    await screen.findByText('In progress');
+
+    expect(screen.queryByText(/coverage/)).not.toBeOnTheScreen();
   });
 });
 
@@ -83,14 +95,14 @@ describe('period', () => {
 
   it('returns offline from an uncached period to a cached one', async () => {
     renderReport();
-    await screen.findByText('52,310 L');
+    await screen.findByText('984 nm');
     services.isServerReachable = false;
     await pressControl('Previous week');
     await screen.findByText('You’re offline');
 
     await pressControl('Next week');
 
-    expect(await screen.findByText('52,310 L')).toBeOnTheScreen();
+    expect(await screen.findByText('984 nm')).toBeOnTheScreen();
   });
 });
 

@@ -1,12 +1,9 @@
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { EmptyFleet } from '@/components/fleet/EmptyFleet';
 import { QueryContent } from '@/components/query/QueryContent';
 import { FleetReport } from '@/components/reports/FleetReport';
-import { PeriodPicker } from '@/components/reports/PeriodPicker';
-import { VesselPickerButton } from '@/components/reports/VesselPickerButton';
 import { VesselReport } from '@/components/reports/VesselReport';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -44,22 +41,11 @@ export default function ReportsRoute(): ReactNode {
         )
       }
     >
-      {hasVessels ? (
-        <View className="flex-1 gap-1">
-          <View className="gap-3 px-4">
-            <VesselPickerButton
-              name={vessel?.name ?? t('reports.allVessels')}
-              isClearable={vessel !== null && vessels.length > 1}
-            />
-            <PeriodPicker selection={selection} />
-          </View>
-          {vessel ? (
-            <VesselReport vessel={vessel} selection={selection} />
-          ) : (
-            <FleetReport vessels={vessels} selection={selection} />
-          )}
-        </View>
-      ) : (
+      {vessel && (
+        <VesselReport vessel={vessel} vesselCount={vessels.length} selection={selection} />
+      )}
+      {!vessel && hasVessels && <FleetReport vessels={vessels} selection={selection} />}
+      {!hasVessels && (
         <QueryContent query={fleetQuery} skeletonHeights={[100, 200, 300]}>
           {() => <EmptyFleet onRefresh={fleetQuery.refetch} />}
         </QueryContent>

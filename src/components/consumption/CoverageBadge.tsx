@@ -11,12 +11,20 @@ import { Touchable } from '@/components/ui/Touchable';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { useDisclosure } from '@/hooks/ui/useDisclosure';
 import { useFormatter } from '@/hooks/ui/useFormatter';
-import { formatCoverage, isLowCoverage, isPartialCoverage } from '@/utils/reports/coverage';
+import { formatCoverage, isLowCoverage } from '@/utils/reports/coverage';
 
-type CoverageBadgeProps = { coveragePct: number | null; engines?: Schema<'EngineConsumption'>[] };
+type CoverageBadgeProps = {
+  coveragePct: number | null;
+  hasGap: boolean;
+  engines?: Schema<'EngineConsumption'>[];
+};
 
-/** Shows coverage under 100%, and explains it in a sheet. */
-export function CoverageBadge({ coveragePct, engines = [] }: CoverageBadgeProps): ReactNode {
+/** Shows the coverage of a period with a gap, and explains it in a sheet. */
+export function CoverageBadge({
+  coveragePct,
+  hasGap,
+  engines = [],
+}: CoverageBadgeProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const sheet = useDisclosure();
@@ -24,7 +32,7 @@ export function CoverageBadge({ coveragePct, engines = [] }: CoverageBadgeProps)
 
   return (
     <>
-      {isPartialCoverage(coveragePct) && (
+      {hasGap && (
         <Touchable onPress={sheet.open} className="min-h-11 max-w-full justify-center">
           <Badge
             tone={isLowCoverage(coveragePct) ? 'warning' : 'muted'}

@@ -6,7 +6,7 @@ import { useFormatter } from '@/hooks/ui/useFormatter';
 import type { Quantity } from '@/utils/format/quantityFormat';
 import { formatFigure, type FigureName } from '@/utils/reports/figures';
 
-const MIN_COLUMN_WIDTH = 84;
+const MIN_COLUMN_WIDTH = 96;
 const CHARACTER_WIDTHS = { value: 12, unit: 7 };
 const QUANTITY_PADDING = 8;
 

@@ -27,23 +27,30 @@ type OperatingModesCardProps = { modes: Schema<'OperatingModeTotal'>[]; totalFue
 export function OperatingModesCard({ modes, totalFuelL }: OperatingModesCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatter();
+  if (Math.round(totalFuelL) === 0) return null;
+
   const usedModes = modes.filter((total) => total.duration_h > 0 || total.fuel_l > 0);
   const rows = sort(roundFuelParts(usedModes, totalFuelL), ({ mode }) => MODE_ORDER.indexOf(mode));
   const barSegments = rows.filter((row) => row.fuel_l > 0);
 
   return (
-    <Card title={t('consumption.modes.title')}>
-      {barSegments.length > 0 && (
-        <View aria-hidden className="h-2.5 flex-row gap-0.5 overflow-hidden rounded-full">
-          {barSegments.map(({ mode, fuel_l: fuelL }) => (
-            <View
-              key={mode}
-              className={clsx('min-w-1', FILL_CLASSES[MODE_COLORS[mode]])}
-              style={{ flex: fuelL }}
-            />
-          ))}
-        </View>
-      )}
+    <Card
+      title={t('consumption.modes.title')}
+      accessory={
+        <Text variant="label" isNumeric>
+          {formatQuantity(totalFuelL, 'l').text}
+        </Text>
+      }
+    >
+      <View aria-hidden className="h-2.5 flex-row gap-0.5 overflow-hidden rounded-full">
+        {barSegments.map(({ mode, fuel_l: fuelL }) => (
+          <View
+            key={mode}
+            className={clsx('min-w-1', FILL_CLASSES[MODE_COLORS[mode]])}
+            style={{ flex: fuelL }}
+          />
+        ))}
+      </View>
       {rows.map(({ mode, duration_h: durationH, fuel_l: fuelL }) => (
         <View key={mode} accessible>
           <FuelShareRow

@@ -1,4 +1,4 @@
-import { greatest, range } from 'd3-array';
+import { greatest } from 'd3-array';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schema } from '@/api/types';
@@ -9,36 +9,33 @@ import { useFormatter } from '@/hooks/ui/useFormatter';
 
 type SpeedBandChartProps = { bands: Schema<'SpeedBand'>[] };
 
-/** One bar per whole knot, so that an unmeasured speed is a gap. The most used speed is highlighted. */
+/** One bar per measured speed. The most used speed is highlighted. */
 export const SpeedBandChart = memo(function SpeedBandChart({
   bands,
 }: SpeedBandChartProps): ReactNode {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatter();
-  const bandsByKnot = new Map(bands.map((band) => [Math.round(band.speed_kn), band]));
-  const speedsKn = range(Math.min(...bandsByKnot.keys()), Math.max(...bandsByKnot.keys()) + 1);
   const longestBand = greatest(bands, (band) => band.duration_h);
 
-  function buildBar(speedKn: number): Bar {
-    const band = bandsByKnot.get(speedKn);
-    const duration = formatQuantity(band?.duration_h, 'h').text;
+  function formatBand(band: Schema<'SpeedBand'>): { speed: string; consumption: string } {
     return {
-      value: band?.l_per_nm ?? null,
-      appearance: band === longestBand ? 'highlighted' : 'plain',
-      axisLabel: String(speedKn),
-      title: formatQuantity(band?.speed_kn ?? speedKn, 'kn').text,
-      notes: band ? [t('consumption.speed.measuredDuration', { duration })] : [],
+      speed: formatQuantity(band.speed_kn, 'kn').text,
+      consumption: formatQuantity(band.l_per_nm, 'lpnm').text,
     };
   }
 
-  function describeBand(band: Schema<'SpeedBand'>): string {
-    return t('consumption.speed.band', {
-      consumption: formatQuantity(band.l_per_nm, 'lpnm').text,
-      speed: formatQuantity(band.speed_kn, 'kn').text,
-    });
+  function buildBar(band: Schema<'SpeedBand'>): Bar {
+    const duration = formatQuantity(band.duration_h, 'h').text;
+    return {
+      value: band.l_per_nm,
+      appearance: band === longestBand ? 'highlighted' : 'plain',
+      axisLabel: String(Math.round(band.speed_kn)),
+      title: formatBand(band).speed,
+      notes: [t('consumption.speed.measuredDuration', { duration })],
+    };
   }
 
-  const summary = bands.map(describeBand).join('; ');
+  const summary = bands.map((band) => t('consumption.speed.band', formatBand(band))).join('; ');
   if (bands.length === 1) return <Text variant="headline">{summary}</Text>;
   return (
     <>
@@ -47,7 +44,7 @@ export const SpeedBandChart = memo(function SpeedBandChart({
       </Text>
       <BarChart
         summary={summary}
-        bars={speedsKn.map(buildBar)}
+        bars={bands.map(buildBar)}
         formatValue={(litresPerNm) => formatQuantity(litresPerNm, 'lpnm').text}
       />
       {longestBand && (
@@ -55,7 +52,7 @@ export const SpeedBandChart = memo(function SpeedBandChart({
           entries={[
             {
               color: 'accent',
-              label: t('consumption.speed.usualSpeed', { band: describeBand(longestBand) }),
+              label: t('consumption.speed.usualSpeed', formatBand(longestBand)),
             },
           ]}
         />

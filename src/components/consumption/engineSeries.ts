@@ -16,6 +16,7 @@ export function buildEngineSeries(
   return visibleEngines.map((engine, visibleIndex) => ({
     color: getEngineColor(engines.indexOf(engine)),
     appearance: visibleIndex === 0 ? 'area' : 'line',
+    isWide: visibleIndex === 0 && visibleEngines.length > 1,
     points: engine.points.map((point) => ({
       timestampMs: Date.parse(point.ts),
       value: point.flow_lph,

@@ -6,22 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { PeriodSelection } from '@/hooks/reports/usePeriodSelection';
 import { useDisclosure } from '@/hooks/ui/useDisclosure';
 import { useFormatter } from '@/hooks/ui/useFormatter';
 import { useServices } from '@/services/services';
-import {
-  formatPeriod,
-  getCalendarPeriod,
-  MIN_REPORT_DATE,
-  type PeriodType,
-} from '@/utils/reports/reportPeriods';
+import { formatPeriod, getCalendarPeriod, MIN_REPORT_DATE } from '@/utils/reports/reportPeriods';
 import { addDays } from '@/utils/time/instants';
-
-const PERIOD_TYPES: PeriodType[] = ['daily', 'weekly', 'monthly', 'yearly'];
 
 type PeriodPickerProps = { selection: PeriodSelection };
 
@@ -31,19 +23,14 @@ export function PeriodPicker({ selection }: PeriodPickerProps): ReactNode {
   const { DatePicker } = useServices();
   const datePicker = useDisclosure();
 
-  const { today, selectedDate, calendarPeriod, selectPeriodType, selectDate } = selection;
+  const { today, selectedDate, calendarPeriod, selectDate } = selection;
   const { period, start, end } = calendarPeriod;
   const label = formatPeriod(calendarPeriod, formatter);
   const previousEnd = addDays(start, -1);
   const nextEnd = getCalendarPeriod(period, addDays(end, 1)).end;
 
   return (
-    <View className="gap-1">
-      <SegmentedControl
-        options={PERIOD_TYPES.map((value) => ({ value, label: t(`reports.${value}.name`) }))}
-        selectedValue={period}
-        onSelect={selectPeriodType}
-      />
+    <View className="px-4">
       <View className="flex-row items-center justify-between">
         <IconButton
           icon={ChevronLeft}

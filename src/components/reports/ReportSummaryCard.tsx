@@ -19,9 +19,14 @@ const FUEL_FIGURES: FigureName[] = ['fuel_l', 'fuel_t', 'l_per_nm', 'co2_t'];
 type ReportSummaryCardProps = {
   summary: Schema<'PeriodSummary'>;
   comparison: Schema<'PeriodComparison'>;
+  hasGap: boolean;
 };
 
-export function ReportSummaryCard({ summary, comparison }: ReportSummaryCardProps): ReactNode {
+export function ReportSummaryCard({
+  summary,
+  comparison,
+  hasGap,
+}: ReportSummaryCardProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const figureNames = listReportFigures(summary.period);
@@ -44,14 +49,14 @@ export function ReportSummaryCard({ summary, comparison }: ReportSummaryCardProp
 
   return (
     <Card>
-      {(summary.is_in_progress || isPartialCoverage(summary.coverage_pct)) && (
+      {(summary.is_in_progress || hasGap) && (
         <View className="-my-2.5 flex-row flex-wrap items-center gap-x-2">
           {summary.is_in_progress && (
             <View className="min-h-11 justify-center">
               <Badge tone="accent" icon={Clock} label={t('reports.inProgress')} />
             </View>
           )}
-          <CoverageBadge coveragePct={summary.coverage_pct} />
+          <CoverageBadge coveragePct={summary.coverage_pct} hasGap={hasGap} />
         </View>
       )}
       <FigureSummary

@@ -6,9 +6,9 @@ import { ChartHeader } from '@/components/charts/ChartHeader';
 import { ChartLegend } from '@/components/charts/ChartLegend';
 import { Card } from '@/components/ui/Card';
 import { useFormatter } from '@/hooks/ui/useFormatter';
-import { formatCoverage, isLowCoverage, isPartialCoverage } from '@/utils/reports/coverage';
+import { formatCoverage, hasReportGap, isLowCoverage } from '@/utils/reports/coverage';
 import { formatFigure, getFigureUnit, type FigureName } from '@/utils/reports/figures';
-import { listReportFigures } from '@/utils/reports/reportFigures';
+import { listReportFigures, trimTrend } from '@/utils/reports/reportFigures';
 import { formatPeriod, formatPeriodTick } from '@/utils/reports/reportPeriods';
 import { InlinePicker } from './InlinePicker';
 
@@ -40,16 +40,17 @@ export const TrendCard = memo(function TrendCard({
   }
 
   function buildBar(summary: Summary): Bar {
+    const hasGap = summary[figureName] !== null && hasReportGap(summary, formatter);
     const notes: string[] = [];
     if (summary.is_in_progress) notes.push(t('reports.inProgress'));
-    if (summary[figureName] !== null && isPartialCoverage(summary.coverage_pct)) {
+    if (hasGap) {
       const coverage = formatCoverage(summary.coverage_pct, formatter);
       notes.push(t('consumption.coverage.label', { coverage }));
     }
     return {
       value: summary[figureName],
       appearance: getAppearance(summary),
-      hasWarning: summary[figureName] !== null && isLowCoverage(summary.coverage_pct),
+      hasWarning: hasGap && isLowCoverage(summary.coverage_pct),
       axisLabel: formatPeriodTick(summary, formatter),
       title: formatPeriod(summary, formatter),
       notes,
@@ -60,7 +61,7 @@ export const TrendCard = memo(function TrendCard({
     return [title, value === null ? t('common.noData') : formatValue(value), ...notes].join(', ');
   }
 
-  const bars = report.trend.map(buildBar);
+  const bars = trimTrend(report.trend).map(buildBar);
   const isInThousands = bars.some(({ value }) => value !== null && value >= THOUSANDS_THRESHOLD);
   const unit = t(`common.units.${getFigureUnit(figureName)}`);
 

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatter } from '@/hooks/ui/useFormatter';
 import { selectReportVessel } from '@/store/reportStore';
-import { formatCoverage, isLowCoverage, isPartialCoverage } from '@/utils/reports/coverage';
+import { formatCoverage, hasReportGap, isLowCoverage } from '@/utils/reports/coverage';
 import { formatFigure, type FigureName } from '@/utils/reports/figures';
 import { hasMeasurements, listReportFigures } from '@/utils/reports/reportFigures';
 
@@ -61,7 +61,7 @@ export const VesselComparisonCard = memo(function VesselComparisonCard({
           <Text variant="caption" color="muted">
             {secondaryFigures.join(' · ')}
           </Text>
-          {isPartialCoverage(summary.coverage_pct) && (
+          {hasReportGap(summary, formatter) && (
             <Text
               variant="caption"
               color={isLowCoverage(summary.coverage_pct) ? 'warning' : 'muted'}
