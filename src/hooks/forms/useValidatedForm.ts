@@ -10,6 +10,7 @@ import {
 import type { z } from 'zod';
 import { ApiError } from '@/api/ApiError';
 import { describeError } from '@/i18n/describeError';
+import { useIsSignedIn } from '@/store/sessionStore';
 import { playErrorHaptic } from '@/utils/haptics';
 import { announceError, showErrorToast } from '@/utils/toasts';
 
@@ -41,6 +42,7 @@ export function useValidatedForm<Fields extends FieldValues, Output>({
     resolver: zodResolver(schema),
     defaultValues: defaultValues as DefaultValues<Fields>,
   });
+  const isSignedIn = useIsSignedIn();
   // `formState.isSubmitting` changes only after a render, which is too late for a double tap.
   const isSubmittingRef = useRef(false);
 
@@ -54,7 +56,7 @@ export function useValidatedForm<Fields extends FieldValues, Output>({
       form.setError(fieldName as FieldPath<Fields>, { message }, { shouldFocus: true });
       return;
     }
-    if (problem && REFUSAL_STATUSES.includes(problem.status)) {
+    if (isSignedIn && problem && REFUSAL_STATUSES.includes(problem.status)) {
       showErrorToast(message);
       // An error without a message fails the submission and shows no banner beside the toast.
       form.setError('root', { type: 'refused' });
