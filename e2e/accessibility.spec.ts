@@ -7,7 +7,7 @@ import { addVoyagingVessel } from './support/voyages';
 const APP_TABS = {
   Map: 'Sea Tern',
   Alerts: 'Low fuel',
-  Reports: '8-week trend',
+  Reports: '-week trend',
   Settings: 'Push notifications',
   Fleet: 'Used today',
 };

@@ -32,7 +32,7 @@ it.each([
   ['missing endurance', { endurance_days: null }, /Not enough data yet/],
   [
     'an overdue service',
-    { engines: [buildEngine({ is_service_due: true, hours_to_service: -6 })] },
+    { engines: [buildEngine({ is_service_due: true, running_hours: 12_706 })] },
     'Main port: service overdue by 6 running hours',
   ],
   [

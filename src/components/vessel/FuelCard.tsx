@@ -49,7 +49,7 @@ export function FuelCard({ vessel }: FuelCardProps): ReactNode {
           />
         )}
       </View>
-      <View className="-mx-1 flex-row flex-wrap gap-y-4">
+      <View className="-mx-1 flex-row flex-wrap justify-center gap-y-4">
         {vessel.tanks.map((tank) => (
           <View
             key={tank.id}
