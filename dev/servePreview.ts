@@ -1,7 +1,8 @@
 // Serves the exported browser preview as a single-page app, for Playwright.
+import { join } from 'node:path';
 import express from 'express';
 
-const EXPORT_DIRECTORY = 'dev/preview/dist';
+const EXPORT_DIRECTORY = join(__dirname, 'preview/dist');
 
 express()
   .use(express.static(EXPORT_DIRECTORY))
