@@ -9,7 +9,8 @@ export const SPEED_INFLUENCE_MS = 2 * MAX_READING_GAP_MS;
 
 // One transaction rebuilds at most this much, plus the rest of its last window, which bounds memory.
 const MAX_WINDOW_COUNT = 1000;
-const MAX_READING_COUNT = 40_000;
+const MAX_TOTAL_DURATION = `interval '20 days'`;
+const MAX_READING_COUNT = 30_000;
 const READING_COUNT_PER_VESSEL = 20_000;
 
 /** A window never crosses a multiple of this. */
@@ -74,7 +75,8 @@ const deleteNextWindows = prepareStatement<VesselRange>(
     -- One row per reading, so that the limit ends the list at the window that reaches it.
     SELECT vessel_id, slot_start_at
     FROM (
-      SELECT * FROM ${WINDOWS_IN_RANGE_SQL} ORDER BY vessel_id, slot_start_at LIMIT ${MAX_WINDOW_COUNT}
+      SELECT *, sum(end_at - start_at) OVER (ORDER BY vessel_id, slot_start_at) AS total_duration
+      FROM ${WINDOWS_IN_RANGE_SQL} ORDER BY vessel_id, slot_start_at LIMIT ${MAX_WINDOW_COUNT}
     ) AS candidate
     LEFT JOIN LATERAL (
       SELECT FROM readings
@@ -84,6 +86,7 @@ const deleteNextWindows = prepareStatement<VesselRange>(
       ))
       LIMIT $4
     ) AS reading ON true
+    WHERE total_duration <= ${MAX_TOTAL_DURATION}
     ORDER BY vessel_id, slot_start_at
     LIMIT $4
   )
