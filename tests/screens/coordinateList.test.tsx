@@ -48,7 +48,8 @@ describe('without a map key', () => {
     renderApp('/vessels/vessel-1?tab=map');
 
     await screen.findByText('Yesterday 20:21');
-    expect(screen.getAllByText(/^(Today|Yesterday)/).map((text) => text.props.children)).toEqual([
+    const rowTimes = screen.getAllByText(/^(Today|Yesterday) \d\d:\d\d$/);
+    expect(rowTimes.map((text) => text.props.children)).toEqual([
       'Today 09:41',
       'Today 03:01',
       'Yesterday 20:21',
