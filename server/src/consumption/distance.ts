@@ -10,7 +10,7 @@ const MAX_DRIFT_DISTANCE_NM = 0.05;
 const MAX_STEADY_SPEED_SPREAD_KN = 2;
 
 /** The time between two consecutive fixes. `speedKn` is 0 for a jump and for GPS drift. */
-export type PositionSegment = TimeRange & { speedKn: number; reportedSpeedKn: number | null };
+export type PositionSegment = TimeRange & { speedKn: number; reportedSpeedsKn: (number | null)[] };
 
 type DistanceIntegral = { distance_nm: number | null; moving_ms: number; under_way_ms: number };
 
@@ -22,7 +22,7 @@ export function buildPositionSegments(fixes: PositionFix[]): PositionSegment[] {
       startMs: start.timestampMs,
       endMs: end.timestampMs,
       speedKn: calculateTravelledDistanceNm(start, end) / durationH,
-      reportedSpeedKn: start.sog_kn,
+      reportedSpeedsKn: [start.sog_kn, end.sog_kn],
     };
   });
 }
@@ -49,7 +49,9 @@ export function isSteadySpeed(segments: PositionSegment[], meanSpeedKn: number):
   if (segments.some((segment) => getDurationMs(segment) > MAX_READING_GAP_MS)) return false;
 
   // Over a few seconds, the receiver's speed is far less noisy than one derived from two fixes.
-  const speedsKn = segments.map((segment) => segment.reportedSpeedKn ?? segment.speedKn);
+  const speedsKn = segments.flatMap(({ reportedSpeedsKn, speedKn }) =>
+    reportedSpeedsKn.map((reportedKn) => reportedKn ?? speedKn),
+  );
   const [minSpeedKn = 0, maxSpeedKn = 0] = extent([meanSpeedKn, ...speedsKn]);
   return maxSpeedKn - minSpeedKn <= MAX_STEADY_SPEED_SPREAD_KN;
 }

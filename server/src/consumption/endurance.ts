@@ -1,11 +1,10 @@
 import { max, sum } from 'd3-array';
 import { LITRES_PER_M3, roundQuantity } from '../utils/quantities.js';
-import { MS_PER_DAY, MS_PER_HOUR } from '../utils/time.js';
+import { HOURS_PER_DAY, MS_PER_DAY } from '../utils/time.js';
 import type { FuelStock } from '../vessels/fuelStock.js';
 import { calculateMeanFlowLph, type FlowIntegral } from './flowIntegration.js';
 
 const MIN_MEASURED_MS = MS_PER_DAY;
-const HOURS_PER_DAY = MS_PER_DAY / MS_PER_HOUR;
 
 type Endurance = { endurance_days: number | null; days_to_low_level: number | null };
 

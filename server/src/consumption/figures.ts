@@ -53,17 +53,20 @@ export function calculateMeasuredFuelL(engines: FlowIntegral[]): number | null {
 function calculateDistanceFigures(
   rollups: Rollup[],
 ): Pick<Figures, 'distance_nm' | 'under_way_h' | 'avg_sog' | 'l_per_nm'> {
-  const hasPositions = rollups.some((rollup) => rollup.distance_nm !== null);
+  const positioned = rollups.filter((rollup) => rollup.distance_nm !== null);
+  const hasPositions = positioned.length > 0;
   const distanceNm = sum(rollups, (rollup) => rollup.distance_nm);
   const movingH = sum(rollups, (rollup) => rollup.moving_ms) / MS_PER_HOUR;
-  const metered = rollups.filter((rollup) => rollup.metered_distance_nm >= MIN_METERED_DISTANCE_NM);
-  const meteredFuelL = sum(metered, (rollup) => rollup.metered_fuel_l);
-  const meteredDistanceNm = sum(metered, (rollup) => rollup.metered_distance_nm);
+  const meteredFuelL = sum(positioned, (rollup) => rollup.metered_fuel_l);
+  const meteredDistanceNm = sum(positioned, (rollup) => rollup.metered_distance_nm);
   return {
     distance_nm: hasPositions ? roundQuantity(distanceNm) : null,
     under_way_h: hasPositions ? toHours(sum(rollups, (rollup) => rollup.under_way_ms)) : null,
     avg_sog: movingH > 0 ? roundQuantity(distanceNm / movingH) : null,
-    l_per_nm: metered.length > 0 ? roundQuantity(meteredFuelL / meteredDistanceNm) : null,
+    l_per_nm:
+      meteredDistanceNm >= MIN_METERED_DISTANCE_NM
+        ? roundQuantity(meteredFuelL / meteredDistanceNm)
+        : null,
   };
 }
 

@@ -13,7 +13,7 @@ export const CHART_INTERVALS_MS: Record<RollingPeriod, number> = {
   '6h': 5 * MS_PER_MINUTE,
   '24h': BUCKET_MS,
   '7d': MS_PER_HOUR,
-  '30d': 3 * MS_PER_HOUR,
+  '30d': 6 * MS_PER_HOUR,
 };
 
 type FlowInterval = TimeRange & { engines: EngineRollup[] };

@@ -5,6 +5,7 @@ import { MS_PER_DAY } from '../utils/time.js';
 import { getCalendarRange, getLocalDate } from './calendar.js';
 import { calculateMeanDailyFuelL } from './endurance.js';
 import { calculateMeasuredFuelL } from './figures.js';
+import { getRollingRange } from './rollingPeriods.js';
 import { refreshRollups } from './rollups/refresh.js';
 import { sumEngineRollups } from './rollups/sums.js';
 
@@ -22,9 +23,9 @@ export async function loadRecentConsumption(
   now: Date,
 ): Promise<RecentConsumptionLookup> {
   const today = getCalendarRange(getLocalDate(now, timeZone), 'day', timeZone);
-  // Whole UTC days need only the day rows, which keeps a poll of a large fleet cheap.
+  // Ending at UTC midnight reads today's day row instead of its buckets.
   const meanEndMs = floorTimestamp(now.getTime(), MS_PER_DAY) + MS_PER_DAY;
-  const meanRange = { startMs: meanEndMs - MEAN_DURATION_MS, endMs: meanEndMs };
+  const meanRange = { ...getRollingRange(MEAN_DURATION_MS, now), endMs: meanEndMs };
 
   await refreshRollups(db, vesselIds, encloseRanges([today, meanRange]));
   const [todaySums, meanSums, removedEngineIds] = await Promise.all([

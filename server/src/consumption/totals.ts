@@ -10,7 +10,7 @@ import type { Rollup } from './rollups/rollup.js';
 
 export type VesselFuel = Pick<VesselRow, 'id' | 'fuel_type' | 'density_kg_m3'>;
 
-type EngineHistory = {
+type EngineFlowHistory = {
   id: string;
   vessel_id: string;
   name: string;
@@ -18,7 +18,7 @@ type EngineHistory = {
   removed_at: Date | null;
 };
 
-export type EngineTotals = EngineHistory &
+export type EngineTotals = EngineFlowHistory &
   FlowIntegral & {
     /** The time that full coverage would have measured; 0 for an engine that does not count. */
     expected_ms: number;
@@ -73,7 +73,7 @@ function toKey(vesselId: string, { startMs, endMs }: TimeRange): string {
   return `${vesselId}@${startMs}-${endMs}`;
 }
 
-function listEngineHistories(db: Database, vesselIds: string[]): Promise<EngineHistory[]> {
+function listEngineHistories(db: Database, vesselIds: string[]): Promise<EngineFlowHistory[]> {
   return db
     .selectFrom('engines')
     .innerJoin('sensors', 'sensors.ref_id', 'engines.id')
@@ -93,7 +93,7 @@ function listEngineHistories(db: Database, vesselIds: string[]): Promise<EngineH
     .execute();
 }
 
-function buildEngineTotals(engine: EngineHistory, rollup: Rollup, now: Date): EngineTotals {
+function buildEngineTotals(engine: EngineFlowHistory, rollup: Rollup, now: Date): EngineTotals {
   const { startMs, endMs } = rollup;
   const hadReported = engine.first_flow_at !== null && engine.first_flow_at.getTime() < endMs;
   const wasRemoved = engine.removed_at !== null && engine.removed_at.getTime() <= startMs;

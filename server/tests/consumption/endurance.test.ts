@@ -87,8 +87,8 @@ describe('mean daily consumption', () => {
   it('leaves out flow from before the last 14 days', async () => {
     const vessel = await createVessel();
 
-    await postHistory(vessel, { from: '2025-02-16T00:00Z', to: '2025-02-16T23:40Z', flowLph: 300 });
-    await postHistory(vessel, { from: '2025-02-17T00:00Z', to: '2025-02-18T00:00Z', flowLph: 100 });
+    await postHistory(vessel, { from: '2025-02-16T00:00Z', to: '2025-02-16T11:40Z', flowLph: 300 });
+    await postHistory(vessel, { from: '2025-02-16T12:00Z', to: '2025-02-17T12:00Z', flowLph: 100 });
 
     expect(await getMeanDailyFuelL(vessel)).toBe(2400);
   });

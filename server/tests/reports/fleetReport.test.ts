@@ -62,6 +62,14 @@ describe('fleet report', () => {
     expect((await getFleetReport(owner)).totals.l_per_nm).toBe(20);
   });
 
+  it("counts a moored vessel's fuel in the total litres per mile", async () => {
+    const { owner } = await createMixedFleet();
+
+    await postHistory(await createVessel({ owner }), { ...TWO_HOURS, flowLph: 25, speedKn: 0 });
+
+    expect((await getFleetReport(owner)).totals.l_per_nm).toBe(21);
+  });
+
   it("omits another company's vessels", async () => {
     await createMixedFleet();
 
