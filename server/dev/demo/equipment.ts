@@ -6,6 +6,9 @@ const GENERATOR_SERVICE_INTERVAL_H = 1000;
 /** Early enough that no voyage reaches the `service_due` warning. */
 const SERVICE_LEAD_H = 130;
 
+/** Twin engines never share the load equally. */
+const TWIN_FLOW_FACTORS: Record<string, number> = { 'Main port': 0.965, 'Main starboard': 1.035 };
+
 type EngineModel = {
   ratedKw: number;
   maxFlowLph: number;
@@ -23,6 +26,7 @@ export function createMainEngine(
   model: EngineModel,
   initialRunningH: number,
 ): EngineProfile {
+  const flowFactor = TWIN_FLOW_FACTORS[name] ?? 1;
   return {
     settings: {
       name,
@@ -31,8 +35,8 @@ export function createMainEngine(
       service_interval_h: MAIN_SERVICE_INTERVAL_H,
     },
     kind: 'main',
-    idleFlowLph: model.idleFlowLph,
-    flowAt10KnLph: model.flowAt10KnLph,
+    idleFlowLph: model.idleFlowLph * flowFactor,
+    flowAt10KnLph: model.flowAt10KnLph * flowFactor,
     initialRunningH,
     serviceAfterH: MAIN_SERVICE_INTERVAL_H - SERVICE_LEAD_H,
   };

@@ -1,7 +1,7 @@
 import type { Request } from 'express';
 import type { Database } from '../db/database.js';
 import type { Context } from '../dependencies.js';
-import { ProblemError } from '../http/problems.js';
+import { createDeviceKeyError, ProblemError } from '../http/problems.js';
 import { consumeRateLimit } from '../http/rateLimits.js';
 import { mayHaveLargeBody } from '../http/requestBody.js';
 import { hashSecret } from '../utils/secrets.js';
@@ -64,9 +64,7 @@ async function assertActiveDeviceKey(db: Database, deviceKeyHash: string): Promi
     .select('id')
     .where('key_hash', '=', deviceKeyHash)
     .where('revoked', '=', false)
-    .executeTakeFirstOrThrow(
-      () => new ProblemError(401, 'invalid_device_key', 'X-Device-Key is unknown or revoked'),
-    );
+    .executeTakeFirstOrThrow(createDeviceKeyError);
 }
 
 async function requireSession(request: Request, context: Context): Promise<Credentials['user']> {

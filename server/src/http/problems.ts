@@ -34,6 +34,10 @@ export function createNotFoundError(resourceName: string, id: string): ProblemEr
   return new ProblemError(404, 'not_found', `No ${resourceName} has id ${id}`);
 }
 
+export function createDeviceKeyError(): ProblemError {
+  return new ProblemError(401, 'invalid_device_key', 'X-Device-Key is unknown or revoked');
+}
+
 export function createFieldError(code: string, path: string, message: string): ProblemError {
   return new ProblemError(422, code, `${path}: ${message}`, { errors: [{ path, message }] });
 }

@@ -1,6 +1,6 @@
 import type { Database } from '../db/database.js';
 import { prepareStatement } from '../db/preparedStatements.js';
-import { ProblemError } from '../http/problems.js';
+import { createDeviceKeyError } from '../http/problems.js';
 import type { Reading } from '../readings/types.js';
 import type { StoredReading } from './reconciliation.js';
 
@@ -20,8 +20,7 @@ export async function authenticateDevice(
   deviceKeyHash: string,
 ): Promise<PostingDevice> {
   const [device] = await selectDeviceLockingVessel(transaction, [deviceKeyHash]);
-  if (!device)
-    throw new ProblemError(401, 'invalid_device_key', 'X-Device-Key is unknown or revoked');
+  if (!device) throw createDeviceKeyError();
   return device;
 }
 

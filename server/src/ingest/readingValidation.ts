@@ -18,7 +18,7 @@ const VALUE_BOUNDS = new Map<string, { min: number; max: number }>([
 
 const compiledReadingSchema = z.compile(gatewayReadingSchema);
 
-export type ReadingValidation =
+type ReadingValidation =
   | { skipCode: null; sensor: SensorState; measurement: Measurement }
   | { skipCode: SkipCode; sensor?: SensorState; detail: string };
 

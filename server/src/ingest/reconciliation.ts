@@ -3,7 +3,7 @@ import type { IncomingReading, SkippedReading } from './recordValidation.js';
 
 export type StoredReading = Measurement & { sensorId: number; timestampMs: number };
 
-export type Reconciliation = {
+type Reconciliation = {
   /** The rows to insert or replace, in timestamp order. */
   readingsToWrite: Reading[];
   /** Those that replace their sensor's newest stored reading. */

@@ -19,7 +19,7 @@ export type SkippedReading = ReadingLocation & { code: SkipCode; detail: string;
 type Rejection = { code: RejectionCode; path: string; detail: string; sensor?: Sensor };
 export type RejectedRecord = Rejection & { record_index: number };
 
-export type ValidatedRecords = {
+type ValidatedRecords = {
   readings: IncomingReading[];
   skippedReadings: SkippedReading[];
   rejectedRecords: RejectedRecord[];
