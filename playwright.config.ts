@@ -40,7 +40,7 @@ export default defineConfig<{ apiUrl: string }>({
       gracefulShutdown,
     },
     {
-      command: 'expo export --no-minify dev/preview && tsx dev/servePreview.ts',
+      command: 'expo export dev/preview && tsx dev/servePreview.ts',
       env: { PORT: PREVIEW_PORT, EXPO_PUBLIC_API_PORT: API_PORT, EXPO_OFFLINE: '1' },
       url: `http://localhost:${PREVIEW_PORT}`,
       timeout: 600_000,
