@@ -54,7 +54,7 @@ it.each([
     'service_due',
     { ...engine, remaining_h: -1 },
   ],
-  ['The tanks lost 2.4 m³ more than the engines used.', 'fuel_loss', { loss_m3: 2.412 }],
+  ['The tanks lost 2.41 m³ more than the engines used.', 'fuel_loss', { loss_m3: 2.412 }],
 ])('formats "%s"', (expected, kind, details) => {
   expect(formatMessage(kind, details)).toBe(expected);
 });
@@ -68,7 +68,7 @@ it.each([
     'bunker_mismatch',
     { ...delivery, delivered_m3: 9.949, mismatch_pct: 0.51 },
   ],
-  ['lost 0.040 m³', 'fuel_loss', { loss_m3: 0.04 }],
+  ['lost 0.04 m³', 'fuel_loss', { loss_m3: 0.04 }],
 ])('keeps a small difference visible in "%s"', (expected, kind, details) => {
   expect(formatMessage(kind, details)).toContain(expected);
 });

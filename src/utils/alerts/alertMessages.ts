@@ -3,6 +3,7 @@ import type { Schema } from '@/api/types';
 import { countSharedDecimals, getSessionDensity } from '@/utils/bunkering/bunkerQuantities';
 import { formatMismatch } from '@/utils/bunkering/bunkerVerdict';
 import { countDecimals, type QuantityFormatter, type Unit } from '@/utils/format/quantityFormat';
+import { BALANCE_DECIMALS } from '@/utils/reports/stockWaterfall';
 import type { TimeFormatter } from '@/utils/time/timeFormat';
 import { MIN_DIFFERENCE, roundDistinctly } from './distinctRounding';
 
@@ -120,7 +121,7 @@ function describeFuelLoss(
   { t, formatStock }: MessageContext,
 ): string {
   const lossM3 = alert.details.loss_m3;
-  const loss = formatStock(lossM3, alert.density_kg_m3, lossM3 < 1 ? 3 : 1);
+  const loss = formatStock(lossM3, alert.density_kg_m3, BALANCE_DECIMALS);
   return t('alerts.messages.fuelLoss', { loss: loss.text });
 }
 
