@@ -23,7 +23,10 @@ export async function getVesselReport(
   const trendPeriods = listTrendPeriods(period);
   const compared = selectComparedRanges(period, now);
   const ranges = [...trendPeriods, compared.current, compared.previous];
-  const getTotals = await loadPeriodTotals(db, [vesselId], ranges, now);
+  const [getTotals, stockBalance] = await Promise.all([
+    loadPeriodTotals(db, [vesselId], ranges, now),
+    getStockBalance(db, vesselId, period, now),
+  ]);
 
   const getFigures = (range: TimeRange): Figures => calculateFigures([getTotals(vessel, range)]);
   const buildSummary = (calendarPeriod: CalendarPeriod): ReportSummary => ({
@@ -38,7 +41,7 @@ export async function getVesselReport(
     comparison: compareRanges(compared, getFigures),
     trend: trendPeriods.map(buildSummary),
     operating_modes: listModeTotals(getTotals(vessel, period)),
-    stock_balance: await getStockBalance(db, vesselId, period, now),
+    stock_balance: stockBalance,
   };
 }
 

@@ -4,7 +4,7 @@ import { refreshRollups } from '../../consumption/rollups/refresh.js';
 import { BUCKET_MS, type EngineRollup } from '../../consumption/rollups/rollup.js';
 import { sumRollups } from '../../consumption/rollups/sums.js';
 import type { Database } from '../../db/database.js';
-import { prepareStatement } from '../../db/preparedStatements.js';
+import { hideArrayLength, prepareStatement } from '../../db/preparedStatements.js';
 import { loadSampleSeries } from '../../readings/series.js';
 import {
   encloseRanges,
@@ -75,8 +75,9 @@ const selectNearbyLevels = prepareStatement<{ tankId: string; timeMs: number; sa
       ) AS reading
     ) AS sample
   ) AS samples
-  FROM unnest($1::uuid[], $2::integer[]) AS tank (id, sensor_id),
-    unnest($3::float8[]) AS time_ms, to_timestamp(time_ms / 1000) AS level_at`,
+  FROM unnest(${hideArrayLength('$1', 'uuid')}, ${hideArrayLength('$2', 'integer')})
+      AS tank (id, sensor_id),
+    unnest(${hideArrayLength('$3', 'float8')}) AS time_ms, to_timestamp(time_ms / 1000) AS level_at`,
 );
 
 async function loadLevels(

@@ -50,6 +50,10 @@ export async function loadCandidateSteps(
       WINDOW series AS (ORDER BY ts)
     ) AS step
     WHERE vessel_id = ${vesselId} AND kind IN ('engine_hours', 'tank_level')
+      -- Skips the window function for a tank that never read 0.
+      AND (kind = 'engine_hours' OR 0 = (
+        SELECT min(value) FROM readings WHERE sensor_id = sensors.id AND ts >= ${windowStart}
+      ))
       AND value < previous_value AND (kind = 'engine_hours' OR value = 0)
     ORDER BY ts
   `.execute(db);
