@@ -3,7 +3,7 @@ import { setTimeout } from 'node:timers/promises';
 /** The longest that one upload delays the next. A body that has already arrived is read sooner. */
 const UPLOAD_WAIT_MS = 25;
 
-export type AdmissionQueue = <Body, Result>(
+type AdmissionQueue = <Body, Result>(
   readBody: () => Promise<Body>,
   handleBody: (body: Body) => Promise<Result>,
 ) => Promise<Result>;
