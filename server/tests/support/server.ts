@@ -69,7 +69,8 @@ export async function runWithDatabaseDown(action) {
   const name = getDatabaseName(databaseUrl);
   await runAdminQuery(`ALTER DATABASE ${name} ALLOW_CONNECTIONS false`);
   await runAdminQuery(
-    `SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = '${name}'`,
+    `SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
+    WHERE datname = '${name}' AND usename = current_user`,
   );
   try {
     return await action();
