@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // These packages publish only ES modules or untranspiled source.
 const TRANSFORMED_PACKAGES = [
   'react-native',
@@ -29,6 +31,8 @@ function createProject(platform, testMatch) {
 module.exports = {
   // The first screen test of a run with a cold cache transforms React Native.
   testTimeout: 180_000,
+  // The default leaves one core unused, which is half of a 2-core machine.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   projects: [
     createProject('ios', ['<rootDir>/tests/**/*.test.ts?(x)']),
     createProject('android', ['<rootDir>/tests/native/*.test.ts?(x)']),
