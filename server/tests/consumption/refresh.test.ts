@@ -156,7 +156,8 @@ describe('refresh', () => {
 
     await runDuringRefresh(async () => {
       fuelToday = getFuelToday(vessel);
-      await waitForBlockedQueries(2);
+      // The job, the totals and the stock balance each wait.
+      await waitForBlockedQueries(3);
     });
 
     expect(await fuelToday).toBe(60);
